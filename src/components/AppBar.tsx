@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { MAX_CONTENT_WIDTH } from '../theme/layout';
+import { IconButton } from './Button';
+import { Fill } from './containers';
+import type { ScreenColor } from './Screen';
+import { Heading } from './Text';
+
+interface AppBarProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** On `surface` the bar is as wide as the centered content; on `background` it is full width. */
+  screenColor?: ScreenColor;
+  /** Actions at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function AppBar({ title, subtitle, screenColor = 'surface', children }: AppBarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnBackground = screenColor === 'background';
+  return (
+    <Bar style={!isOnBackground && { maxWidth: MAX_CONTENT_WIDTH }}>
+      <IconButton
+        label={t('common.back')}
+        icon={ChevronLeft}
+        variant={isOnBackground ? 'plainOnBackground' : 'plain'}
+        onPress={() => navigation.goBack()}
+      />
+      <Fill>
+        <Heading color={isOnBackground ? 'onBackground' : 'text'}>{title}</Heading>
+        {subtitle}
+      </Fill>
+      {children}
+    </Bar>
+  );
+}
+
+const Bar = styled.View`
+  width: 100%;
+  min-height: 60px;
+  align-self: center;
+  flex-direction: row;
+  align-items: center;
+  gap: 2px;
+  padding: 4px 6px;
+`;

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useWindowLayout } from '../theme/layout';
+import { AppBar } from './AppBar';
+import { ButtonRow } from './ButtonRow';
+import { useBottomPadding } from './Screen';
+
+const MIN_WIDTH_FOR_BAR_BUTTONS = 640;
+
+interface SheetLayoutProps {
+  title: string;
+  subtitle: ReactNode;
+  barActions: ReactNode;
+  /** Shown below the grid; in landscape, in the app bar, which leaves the height to the rows. */
+  buttons: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame around a ScoreGrid, for the active game and for a past game. */
+export function SheetLayout({ title, subtitle, barActions, buttons, children }: SheetLayoutProps) {
+  const { width, isShortLandscape, hasLargeText } = useWindowLayout();
+  const paddingBottom = useBottomPadding(8);
+  const hasButtonsInBar = isShortLandscape && width >= MIN_WIDTH_FOR_BAR_BUTTONS && !hasLargeText;
+
+  return (
+    <View style={{ flex: 1, paddingBottom }}>
+      <AppBar title={title} subtitle={subtitle} screenColor="background">
+        {hasButtonsInBar && <ButtonRow>{buttons}</ButtonRow>}
+        {barActions}
+      </AppBar>
+      {children}
+      {!hasButtonsInBar && (
+        <ButtonRow style={{ marginTop: 10, marginHorizontal: 8 }}>{buttons}</ButtonRow>
+      )}
+    </View>
+  );
+}

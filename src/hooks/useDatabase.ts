@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+
+import type { AppServices } from '../services/AppServices';
+import { NewerSchemaError } from '../storage/migrations';
+import { openAppStores, type AppStores } from '../stores/appStores';
+import { showToast } from './showToast';
+
+export type DatabaseFailure = 'unreadable' | 'newerSchema';
+
+type DatabaseState =
+  { status: 'opening' } | { status: 'open'; stores: AppStores } | { status: DatabaseFailure };
+
+/** Opens the database on mount. While it is open, a change of app state retries the autosave. */
+export function useDatabase(services: AppServices) {
+  const [database, setDatabase] = useState<DatabaseState>({ status: 'opening' });
+
+  useEffect(() => {
+    void openDatabase(services).then(setDatabase);
+  }, [services]);
+
+  useEffect(() => {
+    if (database.status !== 'open') return;
+    const { activeGameStore } = database.stores;
+    return services.addAppStateListener(() => void activeGameStore.getState().session?.saveGame());
+  }, [database, services]);
+
+  async function retryOpen() {
+    setDatabase(await openDatabase(services));
+  }
+
+  async function eraseAndOpen() {
+    await services.eraseDatabase();
+    await retryOpen();
+  }
+
+  return { database, retryOpen, eraseAndOpen };
+}
+
+async function openDatabase(services: AppServices): Promise<DatabaseState> {
+  try {
+    return { status: 'open', stores: await openAppStores(services, () => showToast('saveFailed')) };
+  } catch (error) {
+    return { status: error instanceof NewerSchemaError ? 'newerSchema' : 'unreadable' };
+  }
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import type { FinishedGame } from '../domain/game';
+import { useDateFormatter } from '../i18n/dateFormatter';
+import { useLanguage } from '../i18n/i18n';
+import { getShareText } from '../i18n/resultsText';
+import { useServices } from '../services/ServicesContext';
+import { useCommandRunner } from './useCommandRunner';
+
+/** Returns a function that opens the system share sheet with the ranking of `game`. */
+export function useShareGame(game: FinishedGame): () => Promise<void> {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const dateFormatter = useDateFormatter();
+  const { shareText } = useServices();
+  const runCommand = useCommandRunner('shareFailed');
+
+  return () => runCommand(() => shareText(getShareText(t, game, language, dateFormatter)));
+}
