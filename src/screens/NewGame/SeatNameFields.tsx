@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+
+import { Column } from '../../components/containers';
+import { NameField } from '../../components/NameField';
+import { RecentNames } from './RecentNames';
+import type { NewGameForm } from './useNewGameForm';
+import type { RecentSetups } from './useRecentSetups';
+
+interface SeatNameFieldsProps {
+  form: NewGameForm;
+  recentSetups: RecentSetups;
+}
+
+export function SeatNameFields({ form, recentSetups }: SeatNameFieldsProps) {
+  const inputsRef = useRef<(TextInput | null)[]>([]);
+  const [focusedPosition, setFocusedPosition] = useState<number | null>(null);
+  const lastPosition = form.texts.length - 1;
+  // A field that the stepper removes reports no blur.
+  if (focusedPosition !== null && focusedPosition > lastPosition) {
+    setFocusedPosition(null);
+  }
+  const targetPosition = focusedPosition ?? form.findDefaultPosition();
+
+  function changeFocus(position: number, isFocused: boolean) {
+    setFocusedPosition((current) => {
+      if (isFocused) return position;
+      return current === position ? null : current;
+    });
+  }
+
+  function focusNextField(position: number) {
+    if (position === lastPosition) Keyboard.dismiss();
+    else inputsRef.current[position + 1]?.focus();
+  }
+
+  function fillSeat(position: number, name: string) {
+    form.setText(position, name);
+    // Without the blur, the next chip would overwrite this name.
+    Keyboard.dismiss();
+  }
+
+  return (
+    <Column $gap={10}>
+      {form.texts.map((text, position) => (
+        <NameField
+          key={position}
+          ref={(input) => {
+            inputsRef.current[position] = input;
+          }}
+          position={position}
+          value={text}
+          returnKeyType={position === lastPosition ? 'done' : 'next'}
+          onChangeText={(newText) => form.setText(position, newText)}
+          onFocusChange={(isFocused) => changeFocus(position, isFocused)}
+          onSubmitEditing={() => focusNextField(position)}
+        />
+      ))}
+      <RecentNames
+        recentSetups={recentSetups}
+        seatedNames={form.setup.names}
+        onSelect={targetPosition === null ? undefined : (name) => fillSeat(targetPosition, name)}
+      />
+    </Column>
+  );
+}
