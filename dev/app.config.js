@@ -1,0 +1,15 @@
+const { name, slug, version, orientation, userInterfaceStyle, backgroundColor } =
+  require('../app.json').expo;
+
+// Expo Go and the browser use only these fields. Paths are relative to this directory.
+module.exports = {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  backgroundColor,
+  platforms: ['ios', 'android', 'web'],
+  icon: '../assets/icon.png',
+  web: { favicon: '../assets/icon.png' },
+};
