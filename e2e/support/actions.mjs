@@ -10,6 +10,14 @@ export async function pressButtons(page, ...names) {
   for (const name of names) await getButton(page, name).click();
 }
 
+/**
+ * Waits out the app's double-tap guard. A click waits for it too, but Playwright scrolls its target
+ * on each retry.
+ */
+export function waitForTapGuard(page) {
+  return page.waitForTimeout(400);
+}
+
 /** Returns the accessible names of the elements that `locator` matches. */
 export function listLabels(locator) {
   return locator.evaluateAll((elements) => elements.map((element) => element.ariaLabel));

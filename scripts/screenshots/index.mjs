@@ -1,0 +1,94 @@
+// Usage: npm run screenshots -- [--device REGEX] [--scene REGEX]
+// Writes screenshots/<device>-<language>-<theme>/<scene>.png. --device matches that directory name.
+import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
+import typescript from 'typescript';
+
+import { startPreview, VIEWPORTS } from '../../e2e/support/preview.mjs';
+import { emulateFontScale } from '../../e2e/support/fontScale.mjs';
+import { createScenes, runSteps } from './scenes.mjs';
+
+const PORTRAIT_INSETS = { top: 47, bottom: 34 };
+const STATUS_BAR_INSETS = { top: 20 };
+
+const DEVICES = {
+  phone: { viewport: VIEWPORTS.phone, insets: PORTRAIT_INSETS },
+  narrow: { viewport: VIEWPORTS.narrowPhone, insets: { top: 24, bottom: 16 } },
+  small: { viewport: VIEWPORTS.smallPhone, insets: STATUS_BAR_INSETS },
+  landscape: { viewport: VIEWPORTS.landscape, insets: { left: 47, right: 47, bottom: 21 } },
+  tablet: { viewport: VIEWPORTS.tablet, insets: { top: 24, bottom: 20 } },
+  largeText: { viewport: VIEWPORTS.narrowPhone, insets: STATUS_BAR_INSETS, fontScale: 2 },
+};
+
+const ANIMATION_TIMEOUT_MS = 500;
+
+async function loadCatalog(language) {
+  const source = await readFile(new URL(`../../src/i18n/${language}.ts`, import.meta.url), 'utf8');
+  const code = typescript.transpile(source, { module: 'esnext', target: 'esnext' });
+  return (await import(`data:text/javascript,${encodeURIComponent(code)}`))[language];
+}
+
+async function listCaptures({ device: devicePattern, scene: scenePattern }) {
+  const captures = [];
+  for (const language of ['en', 'es']) {
+    const scenes = Object.entries(createScenes(await loadCatalog(language)));
+    for (const [deviceName, device] of Object.entries(DEVICES)) {
+      for (const [sceneName, scene] of scenes) {
+        const getDirectoryName = (theme) => `${deviceName}-${language}-${theme}`;
+        const outputs = ['light', 'dark']
+          .filter(
+            (theme) =>
+              getDirectoryName(theme).match(devicePattern) && sceneName.match(scenePattern),
+          )
+          .map((theme) => ({
+            theme,
+            path: `screenshots/${getDirectoryName(theme)}/${sceneName}.png`,
+          }));
+        for (const output of outputs) captures.push({ language, device, scene, ...output });
+      }
+    }
+  }
+  return captures;
+}
+
+async function captureScene(preview, { language, device, scene, theme, path }) {
+  const { viewport, insets, fontScale = 1 } = device;
+  const page = await preview.createPage({
+    viewport,
+    locale: language,
+    colorScheme: theme,
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+  });
+  const client = await page.context().newCDPSession(page);
+  await client.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  if (fontScale !== 1) await emulateFontScale(page, fontScale);
+
+  await page.goto(preview.server.getUrl({ ...scene.options, fontScale }));
+  await page.getByRole('heading').first().waitFor();
+  await runSteps(page, scene.steps);
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await page.screenshot({ path });
+  await page.close();
+}
+
+const { values } = parseArgs({
+  options: { device: { type: 'string', default: '' }, scene: { type: 'string', default: '' } },
+});
+const pendingCaptures = await listCaptures(values);
+console.log(`Capturing ${pendingCaptures.length} screenshots`);
+
+const preview = await startPreview();
+await Promise.all(
+  Array.from({ length: availableParallelism() }, async () => {
+    while (pendingCaptures.length > 0) {
+      const capture = pendingCaptures.shift();
+      await captureScene(preview, capture).catch((error) => {
+        console.error(`${capture.path}: ${error.message}`);
+        process.exitCode = 1;
+      });
+    }
+  }),
+);
+await preview.close();
