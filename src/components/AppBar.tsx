@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { MAX_CONTENT_WIDTH } from '../theme/layout';
+import { MAX_CONTENT_WIDTH, useWindowLayout } from '../theme/layout';
 import { IconButton } from './Button';
 import { Fill } from './containers';
 import type { ScreenColor } from './Screen';
@@ -22,23 +22,41 @@ interface AppBarProps {
 export function AppBar({ title, subtitle, screenColor = 'surface', children }: AppBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasLargeText, isShortLandscape } = useWindowLayout();
   const isOnBackground = screenColor === 'background';
+  // Large text leaves too little width between the buttons.
+  const isSubtitleBelow = hasLargeText && !isShortLandscape;
+
   return (
-    <Bar style={!isOnBackground && { maxWidth: MAX_CONTENT_WIDTH }}>
-      <IconButton
-        label={t('common.back')}
-        icon={ChevronLeft}
-        variant={isOnBackground ? 'plainOnBackground' : 'plain'}
-        onPress={() => navigation.goBack()}
-      />
-      <Fill>
-        <Heading color={isOnBackground ? 'onBackground' : 'text'}>{title}</Heading>
-        {subtitle}
-      </Fill>
-      {children}
-    </Bar>
+    <>
+      <Bar style={!isOnBackground && { maxWidth: MAX_CONTENT_WIDTH }}>
+        <IconButton
+          label={t('common.back')}
+          icon={ChevronLeft}
+          variant={isOnBackground ? 'plainOnBackground' : 'plain'}
+          onPress={() => navigation.goBack()}
+        />
+        <Fill>
+          <Heading
+            variant={hasLargeText ? 'titleSmall' : 'title'}
+            color={isOnBackground ? 'onBackground' : 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {title}
+          </Heading>
+          {!isSubtitleBelow && subtitle}
+        </Fill>
+        {children}
+      </Bar>
+      {isSubtitleBelow && subtitle && <SubtitleLine>{subtitle}</SubtitleLine>}
+    </>
   );
 }
+
+const SubtitleLine = styled.View`
+  padding: 0px 16px 6px;
+`;
 
 const Bar = styled.View`
   width: 100%;

@@ -73,7 +73,7 @@ const TextButtonContainer = styled(Container)`
   min-height: 56px;
   flex-direction: row;
   gap: 8px;
-  padding: 4px 16px;
+  padding: 4px 14px;
 `;
 
 const ButtonText = styled(Text)`

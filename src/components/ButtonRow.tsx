@@ -4,8 +4,9 @@ import styled from 'styled-components/native';
 import { useWindowLayout } from '../theme/layout';
 import { Button } from './Button';
 
-const MIN_FLEXIBLE_WIDTH = 116;
+const MIN_FLEXIBLE_WIDTH = 104;
 
+/** Needs a definite width: on a phone, a content-sized row with a growing child fills its parent. */
 export const ButtonRow = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
@@ -14,7 +15,6 @@ export const ButtonRow = styled.View`
 
 /** Shares the free width of a ButtonRow, and takes a line of its own when large text needs it. */
 export function FlexibleButton(props: ComponentProps<typeof Button>) {
-  const { fontScale, isShortLandscape } = useWindowLayout();
-  const flexBasis = isShortLandscape ? 'auto' : MIN_FLEXIBLE_WIDTH * fontScale;
+  const flexBasis = MIN_FLEXIBLE_WIDTH * useWindowLayout().fontScale;
   return <Button style={{ flexGrow: 1, flexBasis }} {...props} />;
 }

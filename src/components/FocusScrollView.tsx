@@ -32,7 +32,8 @@ export function FocusScrollView({ style, contentStyle, children }: FocusScrollVi
     <ScrollView
       ref={scrollViewRef}
       style={style}
-      alwaysBounceVertical={false}
+      contentContainerStyle={{ flexGrow: 1 }}
+      bounces={false}
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
     >

@@ -1,9 +1,10 @@
-import { useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput, TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { isNameAtLimit, MAX_NAME_GRAPHEMES, sanitizeNameInput } from '../domain/seatNames';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getDefaultName } from '../i18n/gameText';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/layout';
 import { getColor } from '../theme/theme';
@@ -13,11 +14,15 @@ import { useScrollIntoView } from './FocusScrollView';
 import { NumberBadge } from './NumberBadge';
 import { Text } from './Text';
 
+export interface NameFieldHandle {
+  focus(): void;
+}
+
 interface NameFieldProps extends Pick<
   TextInputProps,
   'autoFocus' | 'returnKeyType' | 'onSubmitEditing'
 > {
-  ref?: Ref<TextInput>;
+  ref?: Ref<NameFieldHandle>;
   position: number;
   value: string;
   /** Receives the text after `sanitizeNameInput`. */
@@ -27,6 +32,7 @@ interface NameFieldProps extends Pick<
 
 /** Must be inside a FocusScrollView, which keeps the focused field above the keyboard. */
 export function NameField({
+  ref,
   position,
   value,
   onChangeText,
@@ -37,8 +43,15 @@ export function NameField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const containerRef = useScrollIntoView(isFocused);
+  const limitMessage =
+    isFocused && isNameAtLimit(value) ? t('game.nameLimit', { count: MAX_NAME_GRAPHEMES }) : null;
+  useAnnouncement(limitMessage);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   function changeFocus(hasFocus: boolean) {
+    // On iOS, selectTextOnFocus applies only to a focus() call, not to autoFocus or every tap.
+    if (hasFocus && Platform.OS === 'ios') inputRef.current?.setSelection(0, value.length);
     setIsFocused(hasFocus);
     onFocusChange?.(hasFocus);
   }
@@ -47,6 +60,7 @@ export function NameField({
     <Column ref={containerRef} collapsable={false} $gap={4}>
       <Outline $isFocused={isFocused}>
         <Input
+          ref={inputRef}
           aria-label={t('game.nameField', { number: position + 1 })}
           value={value}
           placeholder={getDefaultName(t, position)}
@@ -70,9 +84,9 @@ export function NameField({
           <NumberBadge value={position + 1} />
         </BadgePosition>
       </Outline>
-      {isFocused && isNameAtLimit(value) && (
-        <Text variant="caption" color="textMuted" aria-live="polite">
-          {t('game.nameLimit', { count: MAX_NAME_GRAPHEMES })}
+      {limitMessage && (
+        <Text variant="caption" color="textMuted">
+          {limitMessage}
         </Text>
       )}
     </Column>

@@ -68,13 +68,7 @@ function RankingItem({ seats, standing, hasDivider }: RankingItemProps) {
     >
       <NumberBadge value={rank} {...BADGE_COLORS[placement]} />
       <Fill>
-        <SeatName
-          seats={seats}
-          position={position}
-          variant="strong"
-          color={textColor}
-          numberOfLines={2}
-        />
+        <SeatName seats={seats} position={position} variant="strong" color={textColor} canWrap />
       </Fill>
       {!isLeader && (
         <Text variant="secondary" color="textMuted" isScaleCapped>

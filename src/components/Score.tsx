@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
-import { useTheme } from 'styled-components/native';
 
 import { formatPoints } from '../i18n/format';
+import type { ColorName } from '../theme/colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -9,26 +9,18 @@ interface ScoreProps {
   points: number;
   isWinner?: boolean;
   isLarge?: boolean;
-  /** Inverts the digits, like selected text. */
-  isSelected?: boolean;
+  /** Replaces the colors of both the star and the digits. */
+  color?: ColorName;
 }
 
 /** A cell's value, preceded by the winner's star. The parent lays both out in a row. */
-export function Score({ points, isWinner, isLarge, isSelected }: ScoreProps) {
-  const { colors } = useTheme();
+export function Score({ points, isWinner, isLarge, color }: ScoreProps) {
   // The star shrinks beside "−50", which is the widest value.
-  const starSize = (isLarge ? 20 : 16) - (points < 0 ? 3 : 0);
+  const starSize = (isLarge ? 20 : 17) - (points < 0 ? 5 : 0);
   return (
     <>
-      {isWinner && <Icon icon={Star} color="winnerIcon" size={starSize} isFilled />}
-      <Text
-        variant={isLarge ? 'scoreLarge' : 'score'}
-        color={isSelected ? 'surfaceRaised' : 'accent'}
-        isScaleCapped
-        style={
-          isSelected && { backgroundColor: colors.accent, borderRadius: 6, overflow: 'hidden' }
-        }
-      >
+      {isWinner && <Icon icon={Star} color={color ?? 'winnerIcon'} size={starSize} isFilled />}
+      <Text variant={isLarge ? 'scoreLarge' : 'score'} color={color ?? 'accent'} isScaleCapped>
         {formatPoints(points)}
       </Text>
     </>

@@ -4,6 +4,7 @@ import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
+import { useBackSwipeLock } from '../hooks/useBackSwipeLock';
 import { MAX_CONTENT_WIDTH } from '../theme/layout';
 import { Fill } from './containers';
 import { OverlayHost } from './overlay/OverlayHost';
@@ -21,7 +22,10 @@ interface ScreenProps {
 export function Screen({ color, overlay, children }: ScreenProps) {
   const { colors, isDark } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
-  const isTopDark = isDark || color === 'background' || Boolean(overlay);
+  const hasOverlay = Boolean(overlay);
+  const isTopDark = isDark || color === 'background' || hasOverlay;
+  useBackSwipeLock(hasOverlay);
+
   return (
     <Fill style={{ backgroundColor: colors[color] }}>
       <StatusBar style={isTopDark ? 'light' : 'dark'} />

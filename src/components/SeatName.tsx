@@ -9,23 +9,28 @@ import { Text, type TextProps } from './Text';
 interface SeatNameProps extends TextProps {
   seats: readonly Seat[];
   position: number;
-  /** Moves the seat number to its own line, instead of shortening the name, when space is short. */
-  canWrapSuffix?: boolean;
+  /** Lets a name of several words take two lines, and the seat number a line of its own. */
+  canWrap?: boolean;
 }
 
 /** The name can end in an ellipsis; the seat number of a duplicate name is never cut. */
 export const SeatName = memo(function SeatName({
   seats,
   position,
-  canWrapSuffix,
-  numberOfLines = 1,
+  canWrap,
   ...textProps
 }: SeatNameProps) {
+  const { name } = getItem(seats, position);
   const suffix = getNameSuffix(seats, position);
   return (
-    <Container style={canWrapSuffix && { flexWrap: 'wrap', justifyContent: 'center' }}>
-      <Name variant="name" numberOfLines={numberOfLines} {...textProps}>
-        {getItem(seats, position).name}
+    <Container
+      style={[
+        canWrap && { flexWrap: 'wrap' },
+        textProps.isCentered && { justifyContent: 'center' },
+      ]}
+    >
+      <Name variant="name" numberOfLines={canWrap && name.includes(' ') ? 2 : 1} {...textProps}>
+        {name}
       </Name>
       {suffix && (
         <Suffix variant="name" {...textProps}>

@@ -26,7 +26,7 @@ export function SheetLayout({ title, subtitle, barActions, buttons, children }: 
   return (
     <View style={{ flex: 1, paddingBottom }}>
       <AppBar title={title} subtitle={subtitle} screenColor="background">
-        {hasButtonsInBar && <ButtonRow>{buttons}</ButtonRow>}
+        {hasButtonsInBar && <ButtonRow style={{ width: '48%' }}>{buttons}</ButtonRow>}
         {barActions}
       </AppBar>
       {children}

@@ -32,7 +32,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Render it once, after the navigator, so that a toast appears above every overlay. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + 8} />;
+  return <Toast config={TOAST_CONFIG} type="message" topOffset={top + 8} />;
 }
 
 function ToastMessage({ name }: { name: ToastName }) {

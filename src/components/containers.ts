@@ -49,7 +49,7 @@ export const Chip = styled.View<{ $isGold?: boolean }>`
   flex-direction: row;
   align-items: center;
   gap: 4px;
-  padding: 5px 12px;
+  padding: 5px 9px;
   border-radius: ${RADIUS.card}px;
   background-color: ${({ $isGold, theme }) => theme.colors[$isGold ? 'gold' : 'surfaceSunken']};
 `;

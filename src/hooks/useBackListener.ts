@@ -6,6 +6,7 @@ import { useServices } from '../services/ServicesContext';
 export function useBackListener(listener: () => void): void {
   const { addBackListener } = useServices();
   // Subscribing again for a new `listener` would move this caller above later ones.
+  // React 19.2 does not update an effect event inside memo(), so callers must not be memoized.
   const onBack = useEffectEvent(listener);
   useEffect(() => addBackListener(() => onBack()), [addBackListener]);
 }

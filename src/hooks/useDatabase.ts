@@ -29,16 +29,25 @@ export function useDatabase(services: AppServices) {
   }
 
   async function eraseAndOpen() {
-    await services.eraseDatabase();
-    await retryOpen();
+    // Erasing also rejects when there is no file, and opening may then succeed.
+    await services.eraseDatabase().finally(retryOpen);
   }
 
   return { database, retryOpen, eraseAndOpen };
 }
 
+// Android can recreate the activity, which remounts the app in the same JavaScript runtime. Reusing
+// the stores keeps unsaved scores, and expo-sqlite breaks a connection that is opened twice when
+// the first handle is garbage-collected.
+const storesByServices = new WeakMap<AppServices, AppStores>();
+
 async function openDatabase(services: AppServices): Promise<DatabaseState> {
   try {
-    return { status: 'open', stores: await openAppStores(services, () => showToast('saveFailed')) };
+    const stores =
+      storesByServices.get(services) ??
+      (await openAppStores(services, () => showToast('saveFailed')));
+    storesByServices.set(services, stores);
+    return { status: 'open', stores };
   } catch (error) {
     return { status: error instanceof NewerSchemaError ? 'newerSchema' : 'unreadable' };
   }

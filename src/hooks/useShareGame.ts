@@ -5,7 +5,7 @@ import { useDateFormatter } from '../i18n/dateFormatter';
 import { useLanguage } from '../i18n/i18n';
 import { getShareText } from '../i18n/resultsText';
 import { useServices } from '../services/ServicesContext';
-import { useCommandRunner } from './useCommandRunner';
+import { showToast } from './showToast';
 
 /** Returns a function that opens the system share sheet with the ranking of `game`. */
 export function useShareGame(game: FinishedGame): () => Promise<void> {
@@ -13,7 +13,8 @@ export function useShareGame(game: FinishedGame): () => Promise<void> {
   const language = useLanguage();
   const dateFormatter = useDateFormatter();
   const { shareText } = useServices();
-  const runCommand = useCommandRunner('shareFailed');
 
-  return () => runCommand(() => shareText(getShareText(t, game, language, dateFormatter)));
+  // No pending state: on iOS the promise can stay unsettled after a cancelled share.
+  return () =>
+    shareText(getShareText(t, game, language, dateFormatter)).catch(() => showToast('shareFailed'));
 }

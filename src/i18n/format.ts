@@ -21,6 +21,11 @@ export function joinDetails(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Like `joinDetails`, with no-break spaces so that a line breaks only between `parts`. */
+export function joinUnbrokenDetails(parts: readonly string[]): string {
+  return joinDetails(...parts.map((part) => part.replaceAll(' ', '\u00A0')));
+}
+
 /** Joins the present `parts` of a screen-reader label. */
 export function joinLabelParts(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(', ');

@@ -30,9 +30,10 @@ export const deviceServices: AppServices = {
   playHaptic,
 
   setKeepAwake(isEnabled) {
-    const applySetting = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
-    // Android rejects when the activity is already destroyed, which releases the lock anyway.
-    applySetting(KEEP_AWAKE_TAG).catch(() => undefined);
+    // Android rejects while the activity is destroyed and then keeps the tag, which makes the next
+    // activation do nothing. Deactivating first clears such a tag.
+    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+    if (isEnabled) activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
   },
 
   async shareText(text) {

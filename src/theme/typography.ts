@@ -20,9 +20,17 @@ function createNumberStyle(fontSize: number, lineHeight: number): TextStyle {
   return { ...createTextStyle(FONTS.bold, fontSize, lineHeight), fontVariant: ['tabular-nums'] };
 }
 
-/** Kalam's slanted glyphs overflow their advance width, and Android clips the overflow. */
-function createScoreStyle(fontSize: number, lineHeight: number): TextStyle {
-  return { ...createTextStyle(FONTS.score, fontSize, lineHeight), paddingHorizontal: 2 };
+/**
+ * Phones clip Kalam at less than its natural line height of 1.6 em, and its slant overflows the
+ * advance width. The negative margins remove the unused height and center the digits.
+ */
+function createScoreStyle(fontSize: number): TextStyle {
+  return {
+    ...createTextStyle(FONTS.score, fontSize, Math.ceil(fontSize * 1.6)),
+    marginTop: -fontSize / 12,
+    marginBottom: -fontSize / 4,
+    paddingHorizontal: 2,
+  };
 }
 
 export const TEXT_STYLES = StyleSheet.create({
@@ -42,11 +50,12 @@ export const TEXT_STYLES = StyleSheet.create({
     letterSpacing: 0.6,
     textTransform: 'uppercase',
   },
+  totalSmall: createNumberStyle(19, 28),
   total: createNumberStyle(22, 28),
   totalLarge: createNumberStyle(28, 34),
   digitKey: createNumberStyle(27, 33),
-  score: createScoreStyle(24, 32),
-  scoreLarge: createScoreStyle(32, 42),
+  score: createScoreStyle(24),
+  scoreLarge: createScoreStyle(32),
 });
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -90,7 +90,7 @@ function HeaderCell({ seats, position }: HeaderCellProps) {
   );
 }
 
-const MIN_INLINE_COLUMN_WIDTH = 80;
+const MIN_INLINE_COLUMN_WIDTH = 96;
 const INLINE_BADGE_WIDTH = 32;
 
 const HeaderContent = memo(function HeaderContent({
@@ -106,8 +106,11 @@ const HeaderContent = memo(function HeaderContent({
 
   // The badge moves beside the name where height is scarce.
   const isInline = isShortLandscape && columnWidth >= MIN_INLINE_COLUMN_WIDTH * fontScale;
-  const nameWidth = (columnWidth - 4 - (isInline ? INLINE_BADGE_WIDTH : 0)) / fontScale;
-  const fontSize = getNameFontSize(name, nameWidth, hasLargeCells ? 19 : 14);
+  const fontSize = getNameFontSize(name, {
+    width: columnWidth - 4 - (isInline ? INLINE_BADGE_WIDTH : 0),
+    maxFontSize: hasLargeCells ? 19 : 14,
+    fontScale,
+  });
 
   return (
     <Content $isInline={isInline}>
@@ -117,8 +120,7 @@ const HeaderContent = memo(function HeaderContent({
         position={position}
         color={text}
         isCentered
-        canWrapSuffix
-        numberOfLines={name.includes(' ') ? 2 : 1}
+        canWrap
         style={{ fontSize, lineHeight: fontSize + 3 }}
       />
     </Content>

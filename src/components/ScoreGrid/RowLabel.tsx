@@ -9,6 +9,7 @@ import { joinLabelParts } from '../../i18n/format';
 import { getRowName, getRowTitle } from '../../i18n/gameText';
 import { useLanguage } from '../../i18n/i18n';
 import type { ColorName } from '../../theme/colors';
+import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { WrappingRow } from '../containers';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -56,6 +57,7 @@ export const RowLabel = memo(function RowLabel({
 });
 
 const Content = styled(GridCell)`
+  min-height: ${MIN_TOUCH_SIZE}px;
   flex-grow: 1;
   justify-content: center;
   padding-top: 3px;

@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
@@ -8,6 +8,7 @@ import { useGame } from '../../stores/GameContext';
 import { RADIUS, useWindowLayout } from '../../theme/layout';
 import { getColor } from '../../theme/theme';
 import { getVariation } from '../../variations';
+import { FocusScrollView } from '../FocusScrollView';
 import { GridContext, type GridActions } from './GridContext';
 import { getGridLayout } from './gridLayout';
 import { HeaderRow } from './HeaderRow';
@@ -61,11 +62,11 @@ export const ScoreGrid = memo(function ScoreGrid({ actions }: ScoreGridProps) {
         >
           <View style={{ width: grid.contentWidth }}>
             <HeaderRow variation={variation} seats={seats} />
-            <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }} style={{ flex: 1 }}>
+            <FocusScrollView style={{ flex: 1 }} contentStyle={{ flexGrow: 1 }}>
               {ROWS.map((row) => (
                 <ScoreRow key={row} variation={variation} seats={seats} row={row} />
               ))}
-            </ScrollView>
+            </FocusScrollView>
             <TotalsRow seats={seats} />
           </View>
         </Animated.ScrollView>

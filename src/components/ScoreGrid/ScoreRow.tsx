@@ -10,8 +10,8 @@ import { joinLabelParts } from '../../i18n/format';
 import { describeCell, getRowName } from '../../i18n/gameText';
 import { useGame } from '../../stores/GameContext';
 import type { ColorName } from '../../theme/colors';
-import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { getColor } from '../../theme/theme';
+import { useScrollIntoView } from '../FocusScrollView';
 import { MissingScore, Score } from '../Score';
 import { useGrid } from './GridContext';
 import { RowLabel } from './RowLabel';
@@ -32,11 +32,15 @@ interface ScoreRowProps {
 
 export function ScoreRow({ variation, seats, row }: ScoreRowProps) {
   const cells = useGame((game) => getRowCells(game, row));
-  const fill = useGame((game) => getRowFill(game, row));
+  const { fill, isNextToScore } = useGame((game) => {
+    const rowFill = getRowFill(game, row);
+    return { fill: rowFill, isNextToScore: rowFill === 'accentTint' && game.focus === null };
+  });
+  const containerRef = useScrollIntoView(isNextToScore);
   const isIncomplete = getRowStatus(cells) === 'incomplete';
 
   return (
-    <Container $fill={fill} $hasDivider={row > 1}>
+    <Container ref={containerRef} collapsable={false} $fill={fill} $hasDivider={row > 1}>
       <RowLabel variation={variation} row={row} fill={fill} isIncomplete={isIncomplete} />
       {cells.map((cell, position) => (
         <ScoreCell
@@ -86,7 +90,6 @@ const ScoreCell = memo(function ScoreCell({
 });
 
 const Container = styled.View<{ $fill: ColorName; $hasDivider: boolean }>`
-  min-height: ${MIN_TOUCH_SIZE}px;
   flex-grow: 1;
   flex-direction: row;
   border-top-width: ${({ $hasDivider }) => ($hasDivider ? 1 : 0)}px;

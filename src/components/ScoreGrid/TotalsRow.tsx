@@ -10,6 +10,7 @@ import { useGame } from '../../stores/GameContext';
 import type { ColorName } from '../../theme/colors';
 import { useWindowLayout } from '../../theme/layout';
 import { getColor } from '../../theme/theme';
+import type { TextVariant } from '../../theme/typography';
 import { Text } from '../Text';
 import { FixedLabel, getLabelPadding } from './FixedLabel';
 import { useGrid } from './GridContext';
@@ -20,6 +21,11 @@ const TOTAL_FILLS: Record<Placement, ColorName> = {
   middle: 'surface',
   last: 'redTint',
 };
+
+function getTotalVariant(total: number, hasLargeCells: boolean): TextVariant {
+  if (hasLargeCells) return 'totalLarge';
+  return total >= 1000 ? 'totalSmall' : 'total';
+}
 
 export function TotalsRow({ seats }: { seats: readonly Seat[] }) {
   const { t } = useTranslation();
@@ -53,7 +59,7 @@ function TotalCell({ name, position }: { name: string; position: number }) {
       $fill={TOTAL_FILLS[placement]}
       label={joinLabelParts(name, describeTotal(t, total))}
     >
-      <Text variant={hasLargeCells ? 'totalLarge' : 'total'} isScaleCapped>
+      <Text variant={getTotalVariant(total, hasLargeCells)} isScaleCapped>
         {formatPoints(total)}
       </Text>
     </SeatColumnCell>

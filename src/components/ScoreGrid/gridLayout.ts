@@ -65,9 +65,19 @@ const MIN_NAME_FONT_SIZE = 11;
 /** The mean advance width of a Figtree Bold letter, in em. */
 const MEAN_LETTER_WIDTH = 0.56;
 
-/** Returns the size, up to `maxFontSize`, at which the longest word of `name` fits in `width`. */
-export function getNameFontSize(name: string, width: number, maxFontSize: number): number {
+interface NameConstraints {
+  width: number;
+  maxFontSize: number;
+  fontScale: number;
+}
+
+/** Returns the unscaled size at which the longest word of `name` fits in `width`, within limits. */
+export function getNameFontSize(
+  name: string,
+  { width, maxFontSize, fontScale }: NameConstraints,
+): number {
   const longestWordLength = Math.max(...name.split(' ').map((word) => word.length));
-  const fittingFontSize = Math.floor(width / (longestWordLength * MEAN_LETTER_WIDTH));
-  return Math.min(Math.max(fittingFontSize, MIN_NAME_FONT_SIZE), maxFontSize);
+  const fittingFontSize = width / (longestWordLength * MEAN_LETTER_WIDTH * fontScale);
+  const minFontSize = MIN_NAME_FONT_SIZE / Math.min(fontScale, MAX_KEY_FONT_SCALE);
+  return Math.floor(Math.min(Math.max(fittingFontSize, minFontSize), maxFontSize));
 }

@@ -19,7 +19,7 @@ export function Dialog({ title, children, ...overlayProps }: DialogProps) {
     <Overlay {...overlayProps}>
       <KeyboardAvoidingView behavior="padding" style={styles.viewport}>
         <Card role="dialog" aria-label={title} style={{ marginBottom }}>
-          <FocusScrollView contentStyle={styles.content}>
+          <FocusScrollView style={styles.scroller} contentStyle={styles.content}>
             <Heading>{title}</Heading>
             {children}
           </FocusScrollView>
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     pointerEvents: 'box-none',
   },
+  scroller: { flexGrow: 0 },
   content: { gap: 12, padding: 22 },
 });
 
@@ -44,7 +45,6 @@ const Card = styled.View`
   width: 100%;
   max-width: 440px;
   flex-shrink: 1;
-  margin-top: 8px;
   overflow: hidden;
   border-radius: ${RADIUS.card}px;
   background-color: ${getColor('surface')};

@@ -27,7 +27,12 @@ export function Overlay({ onClose, onOutsidePress = onClose, children }: Overlay
         style={StyleSheet.absoluteFill}
         onPress={onOutsidePress}
       />
-      <View style={[styles.content, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View
+        style={[
+          styles.content,
+          { paddingTop: Math.max(top, 8), paddingLeft: left, paddingRight: right },
+        ]}
+      >
         {children}
       </View>
     </View>

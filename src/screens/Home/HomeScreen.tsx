@@ -23,6 +23,8 @@ const SECONDARY_LINKS = [
   { routeName: 'Settings', icon: Settings, labelKey: 'settings.title' },
 ] as const;
 
+const TITLE_HEIGHT = 130;
+
 /** The logo takes the height that the controls leave, and is left out below 64 points wide. */
 function getLogoWidth(freeHeight: number): number | null {
   const width = Math.min(freeHeight * 1.3, 220);
@@ -31,10 +33,12 @@ function getLogoWidth(freeHeight: number): number | null {
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
-  const { height, isShortLandscape } = useWindowLayout();
+  const { height, fontScale, isShortLandscape } = useWindowLayout();
   const session = useActiveGameStore((state) => state.session);
   const controlsHeight = session ? 430 : 190;
-  const logoWidth = getLogoWidth(height - 130 - (isShortLandscape ? 60 : controlsHeight));
+  const logoWidth = getLogoWidth(
+    height - TITLE_HEIGHT - (isShortLandscape ? 60 : controlsHeight * fontScale),
+  );
 
   return (
     <Screen color="background">

@@ -46,7 +46,7 @@ export function ResumeCard({ session, onResume }: ResumeCardProps) {
           <ProgressSegment key={row} $isFilled={row <= completeRowCount} />
         ))}
       </Row>
-      <WrappingRow $gap={6}>
+      <WrappingRow $gap={5}>
         {listStandings(game).map((standing) => {
           const { position, total, placement } = standing;
           const color = placement === 'leader' ? 'onGold' : 'text';

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/Button';
 import { Row, WrappingRow } from '../../components/containers';
 import { SectionLabel, Text } from '../../components/Text';
 import { MAX_SEAT_COUNT, MIN_SEAT_COUNT } from '../../domain/game';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 
 interface SeatCountStepperProps {
   seatCount: number;
@@ -14,6 +15,9 @@ interface SeatCountStepperProps {
 
 export function SeatCountStepper({ seatCount, onChange }: SeatCountStepperProps) {
   const { t } = useTranslation();
+  const countLabel = t('game.players', { count: seatCount });
+  useChangeAnnouncement(countLabel);
+
   return (
     <WrappingRow style={{ justifyContent: 'space-between' }}>
       <SectionLabel>{t('newGame.players')}</SectionLabel>
@@ -24,11 +28,7 @@ export function SeatCountStepper({ seatCount, onChange }: SeatCountStepperProps)
           disabled={seatCount === MIN_SEAT_COUNT}
           onPress={() => onChange(seatCount - 1)}
         />
-        <Text
-          variant="total"
-          aria-label={t('game.players', { count: seatCount })}
-          aria-live="polite"
-        >
+        <Text variant="total" aria-label={countLabel}>
           {seatCount}
         </Text>
         <IconButton

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Column } from '../../components/containers';
-import { NameField } from '../../components/NameField';
+import { NameField, type NameFieldHandle } from '../../components/NameField';
 import { RecentNames } from './RecentNames';
 import type { NewGameForm } from './useNewGameForm';
 import type { RecentSetups } from './useRecentSetups';
@@ -13,7 +13,7 @@ interface SeatNameFieldsProps {
 }
 
 export function SeatNameFields({ form, recentSetups }: SeatNameFieldsProps) {
-  const inputsRef = useRef<(TextInput | null)[]>([]);
+  const fieldsRef = useRef<(NameFieldHandle | null)[]>([]);
   const [focusedPosition, setFocusedPosition] = useState<number | null>(null);
   const lastPosition = form.texts.length - 1;
   // A field that the stepper removes reports no blur.
@@ -31,7 +31,7 @@ export function SeatNameFields({ form, recentSetups }: SeatNameFieldsProps) {
 
   function focusNextField(position: number) {
     if (position === lastPosition) Keyboard.dismiss();
-    else inputsRef.current[position + 1]?.focus();
+    else fieldsRef.current[position + 1]?.focus();
   }
 
   function fillSeat(position: number, name: string) {
@@ -45,8 +45,8 @@ export function SeatNameFields({ form, recentSetups }: SeatNameFieldsProps) {
       {form.texts.map((text, position) => (
         <NameField
           key={position}
-          ref={(input) => {
-            inputsRef.current[position] = input;
+          ref={(field) => {
+            fieldsRef.current[position] = field;
           }}
           position={position}
           value={text}

@@ -9,7 +9,7 @@ import { Icon } from '../../components/Icon';
 import { ListItem } from '../../components/ListItem';
 import { SectionLabel, Text } from '../../components/Text';
 import type { VariationId } from '../../domain/variation';
-import { joinDetails, joinLabelParts } from '../../i18n/format';
+import { joinLabelParts, joinUnbrokenDetails } from '../../i18n/format';
 import { useLanguage } from '../../i18n/i18n';
 import { useWindowLayout } from '../../theme/layout';
 import { getVariation, VARIATIONS } from '../../variations';
@@ -28,6 +28,7 @@ export const VariationPicker = memo(function VariationPicker({
   const { t } = useTranslation();
   const language = useLanguage();
   const { fontScale } = useWindowLayout();
+  const contractTitles = getVariation(selectedId).contracts.map(({ short }) => short[language]);
 
   return (
     <Column>
@@ -58,7 +59,7 @@ export const VariationPicker = memo(function VariationPicker({
         ))}
       </WrappingRow>
       <Text variant="secondary" color="textMuted">
-        {joinDetails(...getVariation(selectedId).contracts.map(({ short }) => short[language]))}
+        {joinUnbrokenDetails(contractTitles)}
       </Text>
     </Column>
   );

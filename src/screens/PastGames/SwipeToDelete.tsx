@@ -34,6 +34,8 @@ export function SwipeToDelete({ onOpen, onDelete, children }: SwipeToDeleteProps
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
+      // Leaves the screen's left edge to the iOS back swipe.
+      hitSlop={{ left: -32 }}
       containerStyle={{ marginBottom: 8 }}
       childrenContainerStyle={{
         marginHorizontal: 16,

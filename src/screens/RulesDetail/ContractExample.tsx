@@ -21,7 +21,7 @@ export function ContractExample({ melds }: { melds: readonly (readonly Card[])[]
       accessible
       role="img"
       aria-label={t('rules.example', { cards: meldDescriptions.join('; ') })}
-      style={{ maxWidth: '100%' }}
+      style={{ maxWidth: '100%', marginLeft: 'auto', justifyContent: 'flex-end' }}
     >
       {melds.map((meld, meldIndex) => (
         <Row key={meldIndex} $gap={2}>

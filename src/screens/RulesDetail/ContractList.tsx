@@ -15,7 +15,7 @@ export function ContractList({ contracts }: { contracts: readonly Contract[] }) 
         <Fragment key={index}>
           {index > 1 && <Divider />}
           <Column $gap={6}>
-            <WrappingRow style={{ justifyContent: 'space-between' }}>
+            <WrappingRow>
               <Row style={{ maxWidth: '100%' }}>
                 <NumberBadge value={index} />
                 <Text variant="label" style={{ flexShrink: 1 }}>

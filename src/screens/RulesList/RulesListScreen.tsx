@@ -10,7 +10,7 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { Heading, SectionLabel, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { VariationId } from '../../domain/variation';
-import { joinDetails, joinLabelParts } from '../../i18n/format';
+import { joinLabelParts, joinUnbrokenDetails } from '../../i18n/format';
 import { useLanguage } from '../../i18n/i18n';
 import { listVariationFacts } from '../../i18n/variationText';
 import type { ScreenProps } from '../../navigation/routes';
@@ -42,7 +42,7 @@ export function RulesListScreen({ navigation }: ScreenProps<'RulesList'>) {
               <Fill>
                 <Text variant="strong">{variation.name[language]}</Text>
                 <Text variant="secondary" color="textMuted">
-                  {joinDetails(...facts)}
+                  {joinUnbrokenDetails(facts)}
                 </Text>
               </Fill>
               <Icon icon={ChevronRight} color="textMuted" size={20} />

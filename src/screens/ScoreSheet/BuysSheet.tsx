@@ -13,6 +13,7 @@ import { addBuy, countExtraBuys, countRemainingBuys, removeBuy } from '../../dom
 import type { Game, Seat } from '../../domain/game';
 import { getDisplayName } from '../../domain/seatNames';
 import type { BuyRules } from '../../domain/variation';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { joinDetails, joinLabelParts } from '../../i18n/format';
 import { useServices } from '../../services/ServicesContext';
 import { useSession } from '../../stores/SessionContext';
@@ -61,6 +62,8 @@ function SeatBuys({ seats, seat, buyLimit }: SeatBuysProps) {
     hasBuys ? t('buys.remaining', { count: remainingCount }) : t('buys.noneRemaining'),
     extraCount > 0 && t('buys.extra', { count: extraCount }),
   );
+  const statusLabel = joinLabelParts(name, status);
+  useChangeAnnouncement(statusLabel);
 
   function editBuys(edit: (game: Game, position: number) => Game) {
     playHaptic('key');
@@ -71,8 +74,7 @@ function SeatBuys({ seats, seat, buyLimit }: SeatBuysProps) {
     <WrappingRow style={{ justifyContent: 'flex-end' }}>
       <Column
         accessible
-        aria-label={joinLabelParts(name, status)}
-        aria-live="polite"
+        aria-label={statusLabel}
         $gap={6}
         style={{ flexGrow: 1, flexBasis: 110 * fontScale }}
       >

@@ -1,14 +1,15 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Fill, Row } from '../../components/containers';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useSession } from '../../stores/SessionContext';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, useWindowLayout } from '../../theme/layout';
 import { getColor } from '../../theme/theme';
 
 /** Visible from a failed write until the next successful one. */
@@ -16,6 +17,7 @@ export function NotSavedBanner() {
   const { t } = useTranslation();
   const { store, saveGame } = useSession();
   const hasSaveError = useStore(store, (state) => state.hasSaveError);
+  const RetryButton = useWindowLayout().hasLargeText ? IconButton : Button;
   if (!hasSaveError) return null;
 
   return (
@@ -26,8 +28,9 @@ export function NotSavedBanner() {
           {t('sheet.notSaved')}
         </Text>
       </Fill>
-      <Button
+      <RetryButton
         label={t('common.retry')}
+        icon={RefreshCw}
         variant="plain"
         style={{ minHeight: MIN_TOUCH_SIZE }}
         onPress={saveGame}

@@ -10,6 +10,8 @@ import { getCurrentRow, isOnlyBonusRowEmpty } from '../../domain/progress';
 import { useGame } from '../../stores/GameContext';
 import { useWindowLayout } from '../../theme/layout';
 
+const MIN_WIDTH_FOR_BUYS_TEXT = 360;
+
 interface SheetButtonsProps {
   /** Undefined for a variation without buys. */
   onOpenBuys?(): void;
@@ -19,11 +21,11 @@ interface SheetButtonsProps {
 
 export function SheetButtons({ onOpenBuys, onOpenRow, onFinish }: SheetButtonsProps) {
   const { t } = useTranslation();
-  const { hasLargeText } = useWindowLayout();
+  const { width, hasLargeText } = useWindowLayout();
   const currentRow = useGame(getCurrentRow);
   const canSkipBonus = useGame(isOnlyBonusRowEmpty);
   const isCrowded = canSkipBonus || hasLargeText;
-  const BuysButton = isCrowded ? IconButton : Button;
+  const BuysButton = isCrowded || width < MIN_WIDTH_FOR_BUYS_TEXT ? IconButton : Button;
 
   return (
     <>

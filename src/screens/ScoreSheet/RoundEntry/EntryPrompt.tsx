@@ -19,7 +19,10 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getCardName } from '../../../i18n/gameText';
 import { useGame } from '../../../stores/GameContext';
 import { MIN_TOUCH_SIZE, useWindowLayout } from '../../../theme/layout';
+import { MAX_KEY_FONT_SCALE } from '../../../theme/typography';
 import { useKeyActions } from './useKeyActions';
+
+const COUNTED_CARDS_LINE_HEIGHT = 19;
 
 interface EntryPromptProps {
   row: number;
@@ -73,14 +76,19 @@ function FocusDescription() {
 function CountedCards({ name, countedCards }: { name: string; countedCards: readonly CardRank[] }) {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
+  const lineHeight =
+    COUNTED_CARDS_LINE_HEIGHT * Math.min(useWindowLayout().fontScale, MAX_KEY_FONT_SCALE);
+  const text = `${name}: ${countedCards.map((rank) => getCardName(t, rank)).join(' + ')}`;
+  useAnnouncement(text);
+
   return (
     <ScrollView
       ref={scrollViewRef}
-      style={{ maxHeight: 2 * 19, flexGrow: 0 }}
+      style={{ maxHeight: 2 * lineHeight, flexGrow: 0 }}
       onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
     >
-      <Text variant="label" isScaleCapped aria-live="polite">
-        {`${name}: ${countedCards.map((rank) => getCardName(t, rank)).join(' + ')}`}
+      <Text variant="label" isScaleCapped style={{ lineHeight: COUNTED_CARDS_LINE_HEIGHT }}>
+        {text}
       </Text>
     </ScrollView>
   );

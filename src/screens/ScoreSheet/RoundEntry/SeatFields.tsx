@@ -95,8 +95,8 @@ interface FieldValueProps {
 function FieldValue({ cell: { points, isWinner }, isFocused, isSelected }: FieldValueProps) {
   if (points === null) return <ValueLine>{isFocused ? <Caret /> : <MissingScore />}</ValueLine>;
   return (
-    <ValueLine>
-      <Score points={points} isWinner={isWinner} isSelected={isSelected} />
+    <ValueLine $isSelected={isSelected}>
+      <Score points={points} isWinner={isWinner} color={isSelected ? 'surfaceRaised' : undefined} />
       {isFocused && !isSelected && <Caret />}
     </ValueLine>
   );
@@ -121,17 +121,20 @@ const Field = styled(Touchable)<FieldState>`
   flex-grow: 1;
   align-items: center;
   justify-content: space-between;
-  padding: ${({ $isFocused }) => ($isFocused ? '3px 1px' : '4px 2px')};
+  padding: ${({ $isFocused }) => ($isFocused ? '4px 2px' : '5px 3px')};
   border-width: ${({ $isFocused }) => ($isFocused ? 2 : 1)}px;
   border-color: ${(props) => props.theme.colors[getBorderColor(props)]};
   border-radius: ${RADIUS.key}px;
   background-color: ${(props) => props.theme.colors[getFillColor(props)]};
 `;
 
-const ValueLine = styled.View`
-  min-height: 32px;
+const ValueLine = styled.View<{ $isSelected?: boolean }>`
+  min-height: 31px;
   flex-direction: row;
   align-items: center;
+  padding: 0px 2px;
+  border-radius: 6px;
+  background-color: ${({ $isSelected, theme }) => ($isSelected ? theme.colors.accent : 'transparent')};
 `;
 
 const Caret = styled.View`
