@@ -24,10 +24,26 @@ export function listLabels(locator) {
 }
 
 export async function swipeLeft(page, locator) {
-  // Hovering waits until the element can receive input.
+  const { x, y } = await getCenter(locator);
+  await page.mouse.down();
+  await page.mouse.move(x - 120, y, { steps: 8 });
+  await page.mouse.up();
+}
+
+const KEY_LABELS = { '>': 'Next player', '<': 'Previous player', '*': 'Winner', '⌫': 'Backspace' };
+
+/** Returns the English label of `key`: a digit, ">" or "<" (arrows), "*" (star) or "⌫". */
+export function getKeyLabel(key) {
+  return KEY_LABELS[key] ?? key;
+}
+
+export function pressKeys(page, keys) {
+  return pressButtons(page, ...[...keys].map(getKeyLabel));
+}
+
+/** Returns the center of the element, once it is stable and can receive input. */
+export async function getCenter(locator) {
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 - 120, y + height / 2, { steps: 8 });
-  await page.mouse.up();
+  return { x: x + width / 2, y: y + height / 2 };
 }
