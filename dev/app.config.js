@@ -1,7 +1,7 @@
 const { name, slug, version, orientation, userInterfaceStyle, backgroundColor } =
   require('../app.json').expo;
 
-// Expo Go and the browser use only these fields. Paths are relative to this directory.
+// Expo Go and the browser use only these fields.
 module.exports = {
   name,
   slug,
@@ -11,5 +11,5 @@ module.exports = {
   backgroundColor,
   platforms: ['ios', 'android', 'web'],
   icon: '../assets/icon.png',
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
 };

@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import type { ColorName } from '../theme/colors';
 import { useWindowLayout } from '../theme/layout';
@@ -20,21 +21,25 @@ export const NumberBadge = memo(function NumberBadge({
   fillColor = 'surfaceSunken',
   textColor = 'text',
 }: NumberBadgeProps) {
+  const { colors } = useTheme();
+  // The system scales lineHeight by the same factor.
   const size = BASE_SIZE * Math.min(useWindowLayout().fontScale, MAX_KEY_FONT_SCALE);
   return (
-    <Circle $size={size} $fillColor={fillColor}>
-      <Text variant="name" color={textColor} isScaleCapped>
-        {value}
-      </Text>
-    </Circle>
+    <Text
+      variant="name"
+      color={textColor}
+      isCentered
+      isScaleCapped
+      style={[
+        styles.circle,
+        { width: size, borderRadius: size / 2, backgroundColor: colors[fillColor] },
+      ]}
+    >
+      {value}
+    </Text>
   );
 });
 
-const Circle = styled.View<{ $size: number; $fillColor: ColorName }>`
-  width: ${({ $size }) => $size}px;
-  height: ${({ $size }) => $size}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${BASE_SIZE}px;
-  background-color: ${({ $fillColor, theme }) => theme.colors[$fillColor]};
-`;
+const styles = StyleSheet.create({
+  circle: { flexShrink: 0, overflow: 'hidden', lineHeight: BASE_SIZE },
+});

@@ -1,7 +1,12 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextStyle,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import type { ColorName } from '../theme/colors';
+import { DARK_COLORS, LIGHT_COLORS, type ColorName, type Colors } from '../theme/colors';
 import {
   MAX_FONT_SCALE,
   MAX_KEY_FONT_SCALE,
@@ -17,6 +22,21 @@ export interface TextProps extends NativeTextProps {
   isScaleCapped?: boolean;
 }
 
+function createColorStyles(colors: Colors) {
+  const entries = Object.entries(colors).map(([colorName, color]) => [colorName, { color }]);
+  return StyleSheet.create<Record<string, TextStyle>>(Object.fromEntries(entries));
+}
+
+// Created once, because several texts render on every key.
+const LIGHT_COLOR_STYLES = createColorStyles(LIGHT_COLORS);
+const DARK_COLOR_STYLES = createColorStyles(DARK_COLORS);
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  // Not "auto", which aligns a right-to-left name to the far edge.
+  leading: { textAlign: 'left' },
+});
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -25,13 +45,14 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useTheme().isDark ? DARK_COLOR_STYLES : LIGHT_COLOR_STYLES;
   return (
     <NativeText
       maxFontSizeMultiplier={isScaleCapped ? MAX_KEY_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
-        { color: colors[color], textAlign: isCentered ? 'center' : 'left' },
+        colorStyles[color],
+        isCentered ? styles.centered : styles.leading,
         style,
       ]}
       {...props}

@@ -1,8 +1,7 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextStyle } from 'react-native';
 import styled from 'styled-components/native';
 
-import { getItem } from '../../domain/arrays';
 import type { Seat } from '../../domain/game';
 import { getDisplayName } from '../../domain/seatNames';
 import { getStanding, type Placement } from '../../domain/standings';
@@ -10,7 +9,7 @@ import type { Variation } from '../../domain/variation';
 import { describeStanding } from '../../i18n/gameText';
 import { useGame } from '../../stores/GameContext';
 import type { ColorName } from '../../theme/colors';
-import { useWindowLayout } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, useWindowLayout } from '../../theme/layout';
 import { getColor } from '../../theme/theme';
 import { NumberBadge } from '../NumberBadge';
 import { SeatName } from '../SeatName';
@@ -33,13 +32,30 @@ const HEADER_COLORS: Record<Placement, HeaderColors> = {
   last: { fill: 'red', text: 'onRed', badgeFill: 'onRed', badgeText: 'red' },
 };
 
+const MIN_INLINE_COLUMN_WIDTH = 96;
+const INLINE_BADGE_WIDTH = 32;
+
 interface HeaderRowProps {
   variation: Variation;
   seats: readonly Seat[];
 }
 
 export function HeaderRow({ variation, seats }: HeaderRowProps) {
-  const { hasLargeCells } = useGrid();
+  const { t } = useTranslation();
+  const { columnWidth, hasLargeCells } = useGrid();
+  const { fontScale, isShortLandscape } = useWindowLayout();
+  // The badge moves beside the name where height is scarce.
+  const isInline = isShortLandscape && columnWidth >= MIN_INLINE_COLUMN_WIDTH * fontScale;
+
+  function getNameStyle(name: string): TextStyle {
+    const fontSize = getNameFontSize(name, {
+      width: columnWidth - 4 - (isInline ? INLINE_BADGE_WIDTH : 0),
+      maxFontSize: hasLargeCells ? 19 : 14,
+      fontScale,
+    });
+    return { fontSize, lineHeight: fontSize + 3 };
+  }
+
   return (
     <Container>
       <FixedLabel>
@@ -52,8 +68,15 @@ export function HeaderRow({ variation, seats }: HeaderRowProps) {
           {variation.gameName}
         </Text>
       </FixedLabel>
-      {seats.map(({ position }) => (
-        <HeaderCell key={position} seats={seats} position={position} />
+      {seats.map(({ position, name }) => (
+        <HeaderCell
+          key={position}
+          seats={seats}
+          position={position}
+          hint={t('sheet.renameHint')}
+          isInline={isInline}
+          nameStyle={getNameStyle(name)}
+        />
       ))}
     </Container>
   );
@@ -62,70 +85,42 @@ export function HeaderRow({ variation, seats }: HeaderRowProps) {
 interface HeaderCellProps {
   seats: readonly Seat[];
   position: number;
+  hint: string;
+  isInline: boolean;
+  nameStyle: TextStyle;
 }
 
-function HeaderCell({ seats, position }: HeaderCellProps) {
+/** One digit can change every rank, so whatever does not depend on the score comes in as props. */
+function HeaderCell({ seats, position, hint, isInline, nameStyle }: HeaderCellProps) {
   const { t } = useTranslation();
   const { actions } = useGrid();
   const standing = useGame((game) => {
     const { rank, total, placement } = getStanding(game, position);
     return { rank, total, placement };
   });
+  const { fill, text, badgeFill, badgeText } = HEADER_COLORS[standing.placement];
 
   return (
-    <SeatColumnCell
+    <Cell
       $position={position}
-      $fill={HEADER_COLORS[standing.placement].fill}
+      $fill={fill}
+      $isInline={isInline}
       label={describeStanding(t, getDisplayName(seats, position), standing)}
-      hint={t('sheet.renameHint')}
+      hint={hint}
       onPress={actions && (() => actions.renameSeat(position))}
     >
-      <HeaderContent
-        seats={seats}
-        position={position}
-        rank={standing.rank}
-        placement={standing.placement}
-      />
-    </SeatColumnCell>
-  );
-}
-
-const MIN_INLINE_COLUMN_WIDTH = 96;
-const INLINE_BADGE_WIDTH = 32;
-
-const HeaderContent = memo(function HeaderContent({
-  seats,
-  position,
-  rank,
-  placement,
-}: HeaderCellProps & { rank: number; placement: Placement }) {
-  const { columnWidth, hasLargeCells } = useGrid();
-  const { fontScale, isShortLandscape } = useWindowLayout();
-  const { text, badgeFill, badgeText } = HEADER_COLORS[placement];
-  const { name } = getItem(seats, position);
-
-  // The badge moves beside the name where height is scarce.
-  const isInline = isShortLandscape && columnWidth >= MIN_INLINE_COLUMN_WIDTH * fontScale;
-  const fontSize = getNameFontSize(name, {
-    width: columnWidth - 4 - (isInline ? INLINE_BADGE_WIDTH : 0),
-    maxFontSize: hasLargeCells ? 19 : 14,
-    fontScale,
-  });
-
-  return (
-    <Content $isInline={isInline}>
-      <NumberBadge value={rank} fillColor={badgeFill} textColor={badgeText} />
+      <NumberBadge value={standing.rank} fillColor={badgeFill} textColor={badgeText} />
       <SeatName
         seats={seats}
         position={position}
         color={text}
         isCentered
         canWrap
-        style={{ fontSize, lineHeight: fontSize + 3 }}
+        style={nameStyle}
       />
-    </Content>
+    </Cell>
   );
-});
+}
 
 const Container = styled.View`
   flex-direction: row;
@@ -133,12 +128,9 @@ const Container = styled.View`
   border-bottom-color: ${getColor('text')};
 `;
 
-const Content = styled.View<{ $isInline: boolean }>`
-  flex: 1;
-  min-height: 48px;
-  align-self: stretch;
+const Cell = styled(SeatColumnCell)<{ $isInline: boolean }>`
+  min-height: ${MIN_TOUCH_SIZE}px;
   flex-direction: ${({ $isInline }) => ($isInline ? 'row' : 'column')};
-  align-items: center;
   justify-content: ${({ $isInline }) => ($isInline ? 'center' : 'flex-start')};
   gap: 4px;
   padding: ${({ $isInline }) => ($isInline ? 2 : 9)}px 1px;

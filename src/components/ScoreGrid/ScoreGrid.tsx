@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
@@ -55,6 +55,8 @@ export const ScoreGrid = memo(function ScoreGrid({ actions }: ScoreGridProps) {
       <GridContext value={grid}>
         <Animated.ScrollView
           horizontal
+          // Out of the flow, so that a change inside never lays out the screen around it.
+          style={StyleSheet.absoluteFill}
           bounces={false}
           overScrollMode="never"
           scrollEventThrottle={1}

@@ -1,21 +1,15 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { BONUS_ROW, getRowCells, type Cell, type Game, type Seat } from '../../domain/game';
+import { BONUS_ROW, getRowCells, type Game, type Seat } from '../../domain/game';
 import { getCurrentRow, getRowStatus } from '../../domain/progress';
-import { getDisplayName } from '../../domain/seatNames';
 import type { Variation } from '../../domain/variation';
-import { joinLabelParts } from '../../i18n/format';
-import { describeCell, getRowName } from '../../i18n/gameText';
 import { useGame } from '../../stores/GameContext';
 import type { ColorName } from '../../theme/colors';
 import { getColor } from '../../theme/theme';
 import { useScrollIntoView } from '../FocusScrollView';
-import { MissingScore, Score } from '../Score';
 import { useGrid } from './GridContext';
 import { RowLabel } from './RowLabel';
-import { SeatColumnCell } from './SeatColumnCell';
+import { ScoreCells } from './ScoreCells';
 
 /** The tint marks the open row during entry, so a digit never changes another row. */
 function getRowFill(game: Game, row: number): ColorName {
@@ -31,63 +25,26 @@ interface ScoreRowProps {
 }
 
 export function ScoreRow({ variation, seats, row }: ScoreRowProps) {
-  const cells = useGame((game) => getRowCells(game, row));
-  const { fill, isNextToScore } = useGame((game) => {
+  const { labelWidth } = useGrid();
+  const { fill, isNextToScore, isIncomplete } = useGame((game) => {
     const rowFill = getRowFill(game, row);
-    return { fill: rowFill, isNextToScore: rowFill === 'accentTint' && game.focus === null };
+    return {
+      fill: rowFill,
+      isNextToScore: rowFill === 'accentTint' && game.focus === null,
+      isIncomplete: getRowStatus(getRowCells(game, row)) === 'incomplete',
+    };
   });
   const containerRef = useScrollIntoView(isNextToScore);
-  const isIncomplete = getRowStatus(cells) === 'incomplete';
 
   return (
     <Container ref={containerRef} collapsable={false} $fill={fill} $hasDivider={row > 1}>
       <RowLabel variation={variation} row={row} fill={fill} isIncomplete={isIncomplete} />
-      {cells.map((cell, position) => (
-        <ScoreCell
-          key={position}
-          seats={seats}
-          row={row}
-          position={position}
-          cell={cell}
-          isMissing={isIncomplete && cell.points === null}
-        />
-      ))}
+      <CellArea style={{ left: labelWidth }}>
+        <ScoreCells seats={seats} row={row} isRowIncomplete={isIncomplete} />
+      </CellArea>
     </Container>
   );
 }
-
-interface ScoreCellProps {
-  seats: readonly Seat[];
-  row: number;
-  position: number;
-  cell: Cell;
-  isMissing: boolean;
-}
-
-const ScoreCell = memo(function ScoreCell({
-  seats,
-  row,
-  position,
-  cell,
-  isMissing,
-}: ScoreCellProps) {
-  const { t } = useTranslation();
-  const { hasLargeCells, actions } = useGrid();
-  const name = getDisplayName(seats, position);
-
-  return (
-    <SeatColumnCell
-      $position={position}
-      label={joinLabelParts(getRowName(t, row), describeCell(t, name, cell))}
-      onPress={actions && (() => actions.openRow(row, position))}
-    >
-      {cell.points !== null && (
-        <Score points={cell.points} isWinner={cell.isWinner} isLarge={hasLargeCells} />
-      )}
-      {isMissing && <MissingScore />}
-    </SeatColumnCell>
-  );
-});
 
 const Container = styled.View<{ $fill: ColorName; $hasDivider: boolean }>`
   flex-grow: 1;
@@ -95,4 +52,13 @@ const Container = styled.View<{ $fill: ColorName; $hasDivider: boolean }>`
   border-top-width: ${({ $hasDivider }) => ($hasDivider ? 1 : 0)}px;
   border-top-color: ${getColor('border')};
   background-color: ${({ $fill, theme }) => theme.colors[$fill]};
+`;
+
+// Out of the flow: the label alone sets the row's height, so a digit lays out only these cells.
+const CellArea = styled.View`
+  position: absolute;
+  top: 0px;
+  right: 0px;
+  bottom: 0px;
+  flex-direction: row;
 `;
