@@ -1,12 +1,7 @@
-import {
-  StyleSheet,
-  Text as NativeText,
-  type TextStyle,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { DARK_COLORS, LIGHT_COLORS, type ColorName, type Colors } from '../theme/colors';
+import type { ColorName } from '../theme/colors';
 import {
   MAX_FONT_SCALE,
   MAX_KEY_FONT_SCALE,
@@ -22,21 +17,6 @@ export interface TextProps extends NativeTextProps {
   isScaleCapped?: boolean;
 }
 
-function createColorStyles(colors: Colors) {
-  const entries = Object.entries(colors).map(([colorName, color]) => [colorName, { color }]);
-  return StyleSheet.create<Record<string, TextStyle>>(Object.fromEntries(entries));
-}
-
-// Created once, because several texts render on every key.
-const LIGHT_COLOR_STYLES = createColorStyles(LIGHT_COLORS);
-const DARK_COLOR_STYLES = createColorStyles(DARK_COLORS);
-
-const styles = StyleSheet.create({
-  centered: { textAlign: 'center' },
-  // Not "auto", which aligns a right-to-left name to the far edge.
-  leading: { textAlign: 'left' },
-});
-
 export function Text({
   variant = 'body',
   color = 'text',
@@ -45,14 +25,13 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const colorStyles = useTheme().isDark ? DARK_COLOR_STYLES : LIGHT_COLOR_STYLES;
+  const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={isScaleCapped ? MAX_KEY_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
-        colorStyles[color],
-        isCentered ? styles.centered : styles.leading,
+        { color: colors[color], textAlign: isCentered ? 'center' : 'left' },
         style,
       ]}
       {...props}

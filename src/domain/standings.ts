@@ -22,8 +22,17 @@ export function getTotal(game: Game, position: number, lastRow = ROW_COUNT): num
   );
 }
 
+// Every header, badge and total asks for the standings after each key, and `rows` is immutable.
+const standingsByRows = new WeakMap<Game['rows'], readonly Standing[]>();
+
 /** Returns one standing per seat, in seat order. The lowest total leads. */
-export function listStandings(game: Game): Standing[] {
+export function listStandings(game: Game): readonly Standing[] {
+  const standings = standingsByRows.get(game.rows) ?? computeStandings(game);
+  standingsByRows.set(game.rows, standings);
+  return standings;
+}
+
+function computeStandings(game: Game): Standing[] {
   const totals = game.seats.map((seat) => getTotal(game, seat.position));
   const lowestTotal = Math.min(...totals);
   const highestTotal = Math.max(...totals);
@@ -48,7 +57,7 @@ export function getStanding(game: Game, position: number): Standing {
 
 /** Returns the standings by rank; tied seats keep their seat order. */
 export function listRanking(game: Game): Standing[] {
-  return listStandings(game).sort(
+  return [...listStandings(game)].sort(
     (first, second) => first.rank - second.rank || first.position - second.position,
   );
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppBar } from '../../components/AppBar';
@@ -19,6 +20,8 @@ export function RulesDetailScreen({ route }: ScreenProps<'RulesDetail'>) {
   const { t } = useTranslation();
   const language = useLanguage();
   const variation = getVariation(route.params.variationId);
+  // The Markdown starts below the first screenful, so it renders after the screen has appeared.
+  const isTextVisible = useDeferredValue(true, false);
 
   return (
     <Screen color="surface">
@@ -36,10 +39,14 @@ export function RulesDetailScreen({ route }: ScreenProps<'RulesDetail'>) {
         <ContractList contracts={variation.contracts} />
         <Heading style={SECTION_HEADING_STYLE}>{t('rules.cardValues')}</Heading>
         <CardValueTable cardValues={variation.cardValues} />
-        <Heading style={SECTION_HEADING_STYLE}>{t('rules.howToPlay')}</Heading>
-        <RulesMarkdown source={variation.rules[language]} />
-        <Heading style={SECTION_HEADING_STYLE}>{t('rules.history')}</Heading>
-        <RulesMarkdown source={variation.history[language]} />
+        {isTextVisible && (
+          <>
+            <Heading style={SECTION_HEADING_STYLE}>{t('rules.howToPlay')}</Heading>
+            <RulesMarkdown source={variation.rules[language]} />
+            <Heading style={SECTION_HEADING_STYLE}>{t('rules.history')}</Heading>
+            <RulesMarkdown source={variation.history[language]} />
+          </>
+        )}
       </ScrollContent>
     </Screen>
   );
