@@ -7,167 +7,150 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual, parseArgs } from 'node:util';
-import fc from 'fast-check';
-import { chromium } from 'playwright-core';
+import * as fc from 'fast-check';
 
-import { getButton, getCenter, getKeyLabel, listLabels, pressButtons } from './support/actions.mjs';
-import { getLaunchOptions, startPreviewServer, VIEWPORTS } from './support/preview.mjs';
-import { applyCommit, applyKey, parseFields } from './support/rowModel.mjs';
+import { getButton, getCenter, getKeyLabel, pressButtons } from './support/actions.mjs';
+import { parseCommit, waitForCommit } from './support/commitLog.mjs';
+import { launchWithProfile, startPreviewServer } from './support/preview.mjs';
+import { applyCommit, applyKey, readRowState } from './support/rowModel.mjs';
 
 const KEYS = [...'0123456789>>><**⌫'];
-const MAX_KEY_COUNT = 400;
+const SEAT_COUNT = 7;
+/** More than a round can send before its kill. */
+const KEYS_PER_ROUND = 300;
 
-const { values } = parseArgs({
-  options: { rounds: { type: 'string', default: '100' }, seed: { type: 'string', default: '1' } },
-});
-const rounds = fc.sample(
-  fc.record({
-    keys: fc.array(fc.constantFrom(...KEYS), {
-      minLength: MAX_KEY_COUNT,
-      maxLength: MAX_KEY_COUNT,
-    }),
-    killDelayMs: fc.integer({ min: 20, max: 1200 }),
-  }),
-  { numRuns: Number(values.rounds), seed: Number(values.seed), unbiased: true },
-);
-
-const server = await startPreviewServer();
-const profileDirectory = await mkdtemp(join(tmpdir(), 'bajada-kill-'));
-
-async function launchApp() {
-  const context = await chromium.launchPersistentContext(profileDirectory, {
-    ...getLaunchOptions(),
-    viewport: VIEWPORTS.phone,
-    locale: 'en-US',
-    reducedMotion: 'reduce',
+function createRounds(roundCount, seed) {
+  // Pauses of 0 let keys outrun the writes; longer ones let the writes catch up.
+  const keystroke = fc.record({
+    key: fc.constantFrom(...KEYS),
+    pauseMs: fc.constantFrom(0, 0, 20, 60),
   });
-  const [page] = context.pages();
-  await page.goto(server.getUrl({ logCommits: '' }));
-  return { context, page };
+  const round = fc.record({
+    keystrokes: fc.array(keystroke, { minLength: KEYS_PER_ROUND, maxLength: KEYS_PER_ROUND }),
+    killDelayMs: fc.integer({ min: 20, max: 2000 }),
+  });
+  return fc.sample(round, { numRuns: roundCount, seed, unbiased: true });
 }
 
-async function getBrowserProcessId(context) {
-  const client = await context.browser().newBrowserCDPSession();
+/** Starts a game, fills round 1, and returns the seat ids by which a commit names its cells. */
+async function startGame(page) {
+  await pressButtons(
+    page,
+    'New game',
+    'Add a player',
+    'Add a player',
+    'Add a player',
+    'Start',
+    'Score round 1',
+  );
+  const seatIds = [];
+  while (seatIds.length < SEAT_COUNT) {
+    const [commit] = await Promise.all([
+      waitForCommit(page, ({ cells }) => cells.length > 0),
+      pressButtons(page, '1'),
+    ]);
+    seatIds.push(commit.cells[0].seatId);
+    await Promise.all([waitForCommit(page), pressButtons(page, 'Next player')]);
+  }
+  return seatIds;
+}
+
+async function getBrowserProcessId(page) {
+  const client = await page.context().browser().newBrowserCDPSession();
   const { processInfo } = await client.send('SystemInfo.getProcessInfo');
   return processInfo.find(({ type }) => type === 'browser').id;
 }
 
-/** Reads the open row from the screen. */
-async function readState(page) {
-  const fields = page.getByRole('button', { name: /^Player \d, .*, total / });
-  await fields.first().waitFor();
-  const position = await fields.evaluateAll((elements) =>
-    elements.findIndex((element) => element.ariaSelected === 'true'),
-  );
-  const cells = parseFields(await listLabels(fields));
-  // Of a filled field's children, the value line is transparent unless the value is selected.
-  const isSelected = await fields
-    .nth(position)
-    .evaluate(
-      (field) => getComputedStyle(field.children[1]).backgroundColor !== 'rgba(0, 0, 0, 0)',
-    );
-  return { cells, position, isAppending: cells[position] !== null && !isSelected };
-}
-
-/** Types `keys` until the kill. Returns how many were sent, and the commits that the page logged. */
-async function typeUntilKilled({ context, page }, { keys, killDelayMs }) {
-  const commits = [];
-  page.on('console', (message) => {
-    if (message.text().startsWith('commit ')) commits.push(JSON.parse(message.text().slice(7)));
-  });
+/** Returns the keys that were sent before the kill, and the commits that the page logged. */
+async function typeUntilKilled(page, { keystrokes, killDelayMs }) {
+  const messages = [];
+  page.on('console', (message) => messages.push(message));
   const centers = new Map();
   for (const key of new Set(KEYS))
     centers.set(key, await getCenter(getButton(page, getKeyLabel(key))));
-  const processId = await getBrowserProcessId(context);
+  const processId = await getBrowserProcessId(page);
 
   let isKilled = false;
-  const closeEvent = context.waitForEvent('close');
-  const kill = sleep(killDelayMs).then(() => {
+  const closeEvent = page.context().waitForEvent('close');
+  setTimeout(() => {
     isKilled = true;
     // Playwright starts the browser as a process group leader, so this kills the renderer too.
     process.kill(-processId, 'SIGKILL');
-  });
+  }, killDelayMs);
 
-  let sentCount = 0;
-  while (!isKilled && sentCount < keys.length) {
-    const { x, y } = centers.get(keys[sentCount]);
-    sentCount += 1;
+  const sentKeys = [];
+  for (const { key, pauseMs } of keystrokes) {
+    if (isKilled) break;
+    sentKeys.push(key);
+    const { x, y } = centers.get(key);
     await page.mouse.click(x, y).catch((error) => assert.ok(isKilled, error));
+    await sleep(pauseMs);
   }
-  await Promise.all([kill, closeEvent]);
-  return { sentCount, commits };
+  await closeEvent;
+  return { sentKeys, commits: messages.map(parseCommit).filter(Boolean) };
 }
 
-/** Returns the first index from `startIndex` at which `states` holds `state`, or -1. */
-function findStateIndex(states, state, startIndex) {
-  return states.findIndex(
-    (candidate, index) => index >= startIndex && isDeepStrictEqual(candidate, state),
-  );
-}
+/** Asserts that `resumedState` follows from a prefix of `sentKeys` that includes all `commits`. */
+function assertPrefix({ initialState, sentKeys, commits, resumedState, seatIds }) {
+  // states[n] is the row after n keys.
+  const states = [initialState];
+  for (const key of sentKeys) states.push(applyKey(states.at(-1), key));
 
-let app = await launchApp();
-await pressButtons(app.page, 'New game', 'Add a player', 'Add a player', 'Add a player', 'Start');
-await Promise.all([
-  app.page.waitForEvent('console', (message) => message.text().startsWith('commit ')),
-  pressButtons(app.page, 'Score round 1'),
-]);
-const seatIds = await readSeatIds(app.page);
-let state = await readState(app.page);
-const totals = { keyCount: 0, commitCount: 0, unloggedCommitCount: 0, maxPendingKeyCount: 0 };
-
-/** Types a digit for each seat, because a commit names its cells by seat id. */
-async function readSeatIds(page) {
-  const ids = [];
-  for (let position = 0; position < 7; position += 1) {
-    const [message] = await Promise.all([
-      page.waitForEvent('console', (event) => event.text().includes('seatId')),
-      pressButtons(page, '1'),
-    ]);
-    ids.push(JSON.parse(message.text().slice(7)).cells[0].seatId);
-    await Promise.all([page.waitForEvent('console'), pressButtons(page, 'Next player')]);
-  }
-  return ids;
-}
-
-try {
-  for (const [roundIndex, round] of rounds.entries()) {
-    const { sentCount, commits } = await typeUntilKilled(app, round);
-    // states[n] is the row after n keys.
-    const states = [state];
-    for (const key of round.keys.slice(0, sentCount)) states.push(applyKey(states.at(-1), key));
-
-    let committedIndex = 0;
-    for (const commit of commits) {
-      committedIndex = findStateIndex(
-        states,
-        applyCommit(states[committedIndex], commit, seatIds),
-        committedIndex,
-      );
-      assert.notEqual(
-        committedIndex,
-        -1,
-        `round ${roundIndex}: a commit matches no prefix of the keys`,
-      );
-    }
-
-    app = await launchApp();
-    await pressButtons(app.page, 'Resume game');
-    state = await readState(app.page);
-    const resumedIndex = findStateIndex(states, state, committedIndex);
-    assert.notEqual(
-      resumedIndex,
-      -1,
-      `round ${roundIndex}: ${JSON.stringify(state)} matches no prefix of ${committedIndex} to ${sentCount} keys`,
+  function findPrefixLength(state, minLength) {
+    const length = states.findIndex(
+      (candidate, index) => index >= minLength && isDeepStrictEqual(candidate, state),
     );
-
-    totals.keyCount += sentCount;
-    totals.commitCount += commits.length;
-    totals.unloggedCommitCount += resumedIndex > committedIndex ? 1 : 0;
-    totals.maxPendingKeyCount = Math.max(totals.maxPendingKeyCount, sentCount - resumedIndex);
+    assert.notEqual(
+      length,
+      -1,
+      `${JSON.stringify(state)} is no prefix of "${sentKeys.join('')}" with at least ${minLength} keys`,
+    );
+    return length;
   }
-  console.log(`${rounds.length} kills, no committed write lost`, totals);
+
+  const committedLength = commits.reduce(
+    (length, commit) => findPrefixLength(applyCommit(states[length], commit, seatIds), length),
+    0,
+  );
+  findPrefixLength(resumedState, committedLength);
+}
+
+const { values } = parseArgs({
+  options: { rounds: { type: 'string', default: '100' }, seed: { type: 'string', default: '1' } },
+});
+const server = await startPreviewServer();
+const profileDirectory = await mkdtemp(join(tmpdir(), 'bajada-kill-'));
+
+async function launchApp() {
+  const newPage = await launchWithProfile(profileDirectory, { reducedMotion: 'reduce' });
+  await newPage.goto(server.getUrl({ logCommits: '' }));
+  return newPage;
+}
+
+let page = await launchApp();
+try {
+  const seatIds = await startGame(page);
+  let keyCount = 0;
+  let commitCount = 0;
+
+  for (const round of createRounds(Number(values.rounds), Number(values.seed))) {
+    const initialState = await readRowState(page);
+    const { sentKeys, commits } = await typeUntilKilled(page, round);
+    page = await launchApp();
+    await pressButtons(page, 'Resume game');
+    assertPrefix({
+      initialState,
+      sentKeys,
+      commits,
+      resumedState: await readRowState(page),
+      seatIds,
+    });
+    keyCount += sentKeys.length;
+    commitCount += commits.length;
+  }
+  console.log(`${values.rounds} kills, ${keyCount} keys, ${commitCount} logged commits, none lost`);
 } finally {
-  await app.context.close();
+  await page.context().close();
   server.close();
   await rm(profileDirectory, { recursive: true });
 }

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { storeGame } from '../dev/samples/gameBuilder';
 import { openSqliteGameRepository } from '../src/storage/sqliteGameRepository';
-import { describeGame, TIMESTAMP } from './games';
+import { describeGame, storeGame, TIMESTAMP } from './games';
 import { createTestDatabase } from './sqlDatabase';
 
 function addListener(listeners, listener) {

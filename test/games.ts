@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { enterRows } from '../dev/samples/gameBuilder';
+import { enterRows, storeGame } from '../dev/samples/gameBuilder';
 import { createGame, getRowCells } from '../src/domain/game';
 import { deleteDigit, markWinner, moveFocus, typeDigit } from '../src/domain/roundEntry';
+
+export { enterRows, storeGame };
 
 export const TIMESTAMP = '2027-01-10T21:42:00.000Z';
 export const THREE_NAMES = ['Ana', 'José', 'Lucía'];

@@ -17,7 +17,9 @@ export const VIEWPORTS = {
   tablet: { width: 1024, height: 768 },
 };
 
-export function getLaunchOptions() {
+const DEFAULT_CONTEXT_OPTIONS = { viewport: VIEWPORTS.phone, locale: 'en-US' };
+
+function getLaunchOptions() {
   return { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') };
 }
 
@@ -37,6 +39,13 @@ export async function startPreviewServer() {
   };
 }
 
+/** Returns the page of a new browser whose storage is on disk, in `profileDirectory`. */
+export async function launchWithProfile(profileDirectory, contextOptions = {}) {
+  const options = { ...getLaunchOptions(), ...DEFAULT_CONTEXT_OPTIONS, ...contextOptions };
+  const context = await chromium.launchPersistentContext(profileDirectory, options);
+  return context.pages()[0];
+}
+
 /** Starts the server and one browser. Each page has its own empty storage. */
 export async function startPreview() {
   const server = await startPreviewServer();
@@ -44,7 +53,7 @@ export async function startPreview() {
   return {
     server,
     async createPage(contextOptions = {}) {
-      return browser.newPage({ viewport: VIEWPORTS.phone, locale: 'en-US', ...contextOptions });
+      return browser.newPage({ ...DEFAULT_CONTEXT_OPTIONS, ...contextOptions });
     },
     async close() {
       await browser.close();

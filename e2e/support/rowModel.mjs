@@ -43,11 +43,23 @@ export function applyCommit(state, commit, seatIds) {
   return { cells, position, isAppending: isAppending && cells[position] !== null };
 }
 
-/** Parses the labels of Round entry's fields, such as "Player 2, 45 points, total 45". */
-export function parseFields(labels) {
-  return labels.map((label) => {
-    const value = label.split(', ')[1];
+/** Reads the state from Round entry's fields, whose labels are like "Player 2, 45 points, total 45". */
+export async function readRowState(page) {
+  const locator = page.getByRole('button', { name: /^Player \d, .*, total / });
+  await locator.first().waitFor();
+  const fields = await locator.evaluateAll((elements) =>
+    elements.map((element) => ({
+      value: element.ariaLabel.split(', ')[1],
+      isFocused: element.ariaSelected === 'true',
+      // The second child is the value line, which is transparent unless the value is selected.
+      isSelected: getComputedStyle(element.children[1]).backgroundColor !== 'rgba(0, 0, 0, 0)',
+    })),
+  );
+
+  const cells = fields.map(({ value }) => {
     if (value === 'empty') return null;
     return value === 'winner' ? WINNER : parseInt(value, 10);
   });
+  const position = fields.findIndex((field) => field.isFocused);
+  return { cells, position, isAppending: cells[position] !== null && !fields[position].isSelected };
 }

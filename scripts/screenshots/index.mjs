@@ -3,7 +3,7 @@
 import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import typescript from 'typescript';
+import { transpile } from 'typescript';
 
 import { startPreview, VIEWPORTS } from '../../e2e/support/preview.mjs';
 import { emulateFontScale } from '../../e2e/support/fontScale.mjs';
@@ -21,43 +21,42 @@ const DEVICES = {
   largeText: { viewport: VIEWPORTS.narrowPhone, insets: STATUS_BAR_INSETS, fontScale: 2 },
 };
 
-const ANIMATION_TIMEOUT_MS = 500;
+const SETTLE_DURATION_MS = 400;
 
 async function loadCatalog(language) {
   const source = await readFile(new URL(`../../src/i18n/${language}.ts`, import.meta.url), 'utf8');
-  const code = typescript.transpile(source, { module: 'esnext', target: 'esnext' });
+  const code = transpile(source, { module: 'esnext', target: 'esnext' });
   return (await import(`data:text/javascript,${encodeURIComponent(code)}`))[language];
 }
 
-async function listCaptures({ device: devicePattern, scene: scenePattern }) {
+/** Returns one entry per language, device and scene, with the output path of each selected theme. */
+async function listCaptures({ device: directoryPattern, scene: scenePattern }) {
   const captures = [];
   for (const language of ['en', 'es']) {
     const scenes = Object.entries(createScenes(await loadCatalog(language)));
     for (const [deviceName, device] of Object.entries(DEVICES)) {
+      const getDirectoryName = (theme) => `${deviceName}-${language}-${theme}`;
+      const themes = ['light', 'dark'].filter((theme) =>
+        getDirectoryName(theme).match(directoryPattern),
+      );
       for (const [sceneName, scene] of scenes) {
-        const getDirectoryName = (theme) => `${deviceName}-${language}-${theme}`;
-        const outputs = ['light', 'dark']
-          .filter(
-            (theme) =>
-              getDirectoryName(theme).match(devicePattern) && sceneName.match(scenePattern),
-          )
-          .map((theme) => ({
-            theme,
-            path: `screenshots/${getDirectoryName(theme)}/${sceneName}.png`,
-          }));
-        for (const output of outputs) captures.push({ language, device, scene, ...output });
+        if (themes.length === 0 || !sceneName.match(scenePattern)) continue;
+        const outputs = themes.map((theme) => ({
+          theme,
+          path: `screenshots/${getDirectoryName(theme)}/${sceneName}.png`,
+        }));
+        captures.push({ language, device, scene, outputs });
       }
     }
   }
   return captures;
 }
 
-async function captureScene(preview, { language, device, scene, theme, path }) {
+async function captureScene(preview, { language, device, scene, outputs }) {
   const { viewport, insets, fontScale = 1 } = device;
   const page = await preview.createPage({
     viewport,
     locale: language,
-    colorScheme: theme,
     deviceScaleFactor: 2,
     reducedMotion: 'reduce',
   });
@@ -68,8 +67,11 @@ async function captureScene(preview, { language, device, scene, theme, path }) {
   await page.goto(preview.server.getUrl({ ...scene.options, fontScale }));
   await page.getByRole('heading').first().waitFor();
   await runSteps(page, scene.steps);
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-  await page.screenshot({ path });
+  for (const { theme, path } of outputs) {
+    await page.emulateMedia({ colorScheme: theme });
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await page.screenshot({ path });
+  }
   await page.close();
 }
 
@@ -77,7 +79,7 @@ const { values } = parseArgs({
   options: { device: { type: 'string', default: '' }, scene: { type: 'string', default: '' } },
 });
 const pendingCaptures = await listCaptures(values);
-console.log(`Capturing ${pendingCaptures.length} screenshots`);
+console.log(`Capturing ${pendingCaptures.length} scenes`);
 
 const preview = await startPreview();
 await Promise.all(
@@ -85,7 +87,7 @@ await Promise.all(
     while (pendingCaptures.length > 0) {
       const capture = pendingCaptures.shift();
       await captureScene(preview, capture).catch((error) => {
-        console.error(`${capture.path}: ${error.message}`);
+        console.error(`${capture.outputs[0].path}: ${error.message}`);
         process.exitCode = 1;
       });
     }

@@ -1,4 +1,4 @@
-import { pressButtons, swipeLeft, waitForTapGuard } from '../../e2e/support/actions.mjs';
+import { getButton, pressButtons, swipeLeft, waitForTapGuard } from '../../e2e/support/actions.mjs';
 
 // A scene has the dev entry's `options` and the `steps` from Home. A step is a button's label or a
 // function of the page.
@@ -22,7 +22,8 @@ export function createScenes(catalog) {
   const typeName = (page) => nameField(page, 1).fill('María Fernanda de los Ángeles');
   const findPastGame = (page, country) => page.getByRole('button', { name: country }).first();
   const swipePastGame = (page) => swipeLeft(page, findPastGame(page, /Chile/));
-  const finishSteps = [sheet.menu, sheet.finish, sheet.finish];
+  const waitForResults = (page) => getButton(page, results.fixScore).waitFor();
+  const finishSteps = [sheet.menu, sheet.finish, sheet.finish, waitForResults];
   const buyForThirdSeat = catalog.buys.buyFor.replace('{{name}}', 'Lucía');
 
   const createScene = (options, ...steps) => ({ options, steps });
@@ -57,7 +58,13 @@ export function createScenes(catalog) {
     ),
     'new-game-replace': createScene({ sample: 'fourSeats' }, newGame.title, newGame.start),
     'new-game-discard': createScene({}, newGame.title, typeName, common.back),
-    'sheet-new': createScene({}, newGame.title, pressMatching(/^Chile/, 'radio'), newGame.start),
+    'sheet-new': createScene(
+      {},
+      newGame.title,
+      pressMatching(/^Chile/, 'radio'),
+      newGame.start,
+      (page) => getButton(page, sheet.menu).waitFor(),
+    ),
     sheet: createSheetScene('fourSeats'),
     'sheet-seven-seats': createSheetScene('sevenSeats'),
     'sheet-incomplete-row': createSheetScene('gaps'),
@@ -108,10 +115,13 @@ export function createScenes(catalog) {
     'finish-gaps': createSheetScene('gaps', sheet.menu, sheet.finish),
     'finish-bonus-left': createSheetScene('bonusLeft', sheet.finish),
     abandon: createSheetScene('fourSeats', sheet.menu, sheet.abandon),
-    results: createSheetScene('tie', sheet.finish),
-    'results-seven-seats': createSheetScene('full', sheet.finish),
+    results: createSheetScene('tie', sheet.finish, waitForResults),
+    'results-seven-seats': createSheetScene('full', sheet.finish, waitForResults),
     'results-gaps': createSheetScene('gaps', ...finishSteps),
     'results-limits': createSheetScene('limits', ...finishSteps),
+    'chart-seven-seats': createSheetScene('full', sheet.finish, scrollTo(results.chart)),
+    'chart-gaps': createSheetScene('gaps', ...finishSteps, scrollTo(results.chart)),
+    'chart-limits': createSheetScene('limits', ...finishSteps, scrollTo(results.chart)),
     'results-no-scores': createScene({}, newGame.title, newGame.start, ...finishSteps),
     'results-play-again': createSheetScene('full', sheet.finish, results.playAgain),
     'rules-list': createScene({}, rules.title),

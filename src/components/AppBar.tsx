@@ -8,7 +8,7 @@ import { MAX_CONTENT_WIDTH, useWindowLayout } from '../theme/layout';
 import { IconButton } from './Button';
 import { Fill } from './containers';
 import type { ScreenColor } from './Screen';
-import { Heading } from './Text';
+import { Heading, Text } from './Text';
 
 interface AppBarProps {
   title: string;
@@ -51,6 +51,18 @@ export function AppBar({ title, subtitle, screenColor = 'surface', children }: A
       </Bar>
       {isSubtitleBelow && subtitle && <SubtitleLine>{subtitle}</SubtitleLine>}
     </>
+  );
+}
+
+const MIN_WIDTH_FOR_SECONDARY_SUBTITLE = 380;
+
+/** The `subtitle` of an AppBar on `background`. It is smaller on a narrow phone, to fit one line. */
+export function AppBarSubtitle({ children }: { children: string }) {
+  const isNarrow = useWindowLayout().width < MIN_WIDTH_FOR_SECONDARY_SUBTITLE;
+  return (
+    <Text variant={isNarrow ? 'caption' : 'secondary'} color="onBackgroundMuted">
+      {children}
+    </Text>
   );
 }
 

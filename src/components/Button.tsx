@@ -13,7 +13,7 @@ interface ButtonColors {
   content: ColorName;
 }
 
-export const BUTTON_COLORS = {
+const BUTTON_COLORS = {
   primary: { fill: 'primary', content: 'onPrimary' },
   secondary: { fill: 'surfaceSunken', content: 'text' },
   destructive: { fill: 'red', content: 'onRed' },
@@ -24,7 +24,7 @@ export const BUTTON_COLORS = {
   plainOnBackground: { fill: null, content: 'onBackground' },
 } satisfies Record<string, ButtonColors>;
 
-export type ButtonVariant = keyof typeof BUTTON_COLORS;
+type ButtonVariant = keyof typeof BUTTON_COLORS;
 
 interface ButtonProps extends TouchableProps {
   variant?: ButtonVariant;

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
 
-import type { ToastName } from '../hooks/showToast';
+import type { ToastName } from '../services/showToast';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { ColorName } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, RADIUS } from '../theme/layout';

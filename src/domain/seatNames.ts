@@ -37,7 +37,7 @@ export function isNameAtLimit(text: string): boolean {
   return [...splitGraphemes(text.trimStart())].length >= MAX_NAME_GRAPHEMES;
 }
 
-export function areNamesEqual(firstName: string, secondName: string): boolean {
+function areNamesEqual(firstName: string, secondName: string): boolean {
   return firstName.toLowerCase() === secondName.toLowerCase();
 }
 

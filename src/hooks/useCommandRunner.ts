@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { showToast, type ToastName } from './showToast';
+import { showToast, type ToastName } from '../services/showToast';
 
 /**
  * Returns a function that runs one command at a time: a call is ignored while another is pending,

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { AppServices } from '../services/AppServices';
 import { NewerSchemaError } from '../storage/migrations';
 import { openAppStores, type AppStores } from '../stores/appStores';
-import { showToast } from './showToast';
+import { showToast } from '../services/showToast';
 
 export type DatabaseFailure = 'unreadable' | 'newerSchema';
 

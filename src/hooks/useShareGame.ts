@@ -5,7 +5,7 @@ import { useDateFormatter } from '../i18n/dateFormatter';
 import { useLanguage } from '../i18n/i18n';
 import { getShareText } from '../i18n/resultsText';
 import { useServices } from '../services/ServicesContext';
-import { showToast } from './showToast';
+import { showToast } from '../services/showToast';
 
 /** Returns a function that opens the system share sheet with the ranking of `game`. */
 export function useShareGame(game: FinishedGame): () => Promise<void> {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { enterRows } from '../../dev/samples/gameBuilder';
 import { createFakeGameRepository } from '../../test/fakeGameRepository';
 import {
   applyKeys,
+  enterRows,
   buildGame,
   formatRow,
   getStoredState,

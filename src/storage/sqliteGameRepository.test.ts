@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { storeGame } from '../../dev/samples/gameBuilder';
-import { applyKeys, buildGame, describeGame, formatRow, TIMESTAMP } from '../../test/games';
+import {
+  applyKeys,
+  storeGame,
+  buildGame,
+  describeGame,
+  formatRow,
+  TIMESTAMP,
+} from '../../test/games';
 import { createTestDatabase } from '../../test/sqlDatabase';
 import { getGameChanges } from '../domain/gameChanges';
 import { openRow } from '../domain/roundEntry';

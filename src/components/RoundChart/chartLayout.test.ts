@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildGame, SEVEN_NAMES } from '../../../test/games';
 import { getChartLayout } from './chartLayout';

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,11 +18,16 @@ interface ScoreCellsProps {
 }
 
 export function ScoreCells({ seats, row, isRowIncomplete }: ScoreCellsProps) {
+  // useTranslation is costly to mount, so the row calls it once for all of its cells.
+  const { t } = useTranslation();
+  const rowName = getRowName(t, row);
   const cells = useGame((game) => getRowCells(game, row));
   return cells.map((cell, position) => (
     <ScoreCell
       key={position}
-      seats={seats}
+      t={t}
+      rowName={rowName}
+      name={getDisplayName(seats, position)}
       row={row}
       position={position}
       cell={cell}
@@ -31,7 +37,9 @@ export function ScoreCells({ seats, row, isRowIncomplete }: ScoreCellsProps) {
 }
 
 interface ScoreCellProps {
-  seats: readonly Seat[];
+  t: TFunction;
+  rowName: string;
+  name: string;
   row: number;
   position: number;
   cell: Cell;
@@ -39,20 +47,19 @@ interface ScoreCellProps {
 }
 
 const ScoreCell = memo(function ScoreCell({
-  seats,
+  t,
+  rowName,
+  name,
   row,
   position,
   cell,
   isMissing,
 }: ScoreCellProps) {
-  const { t } = useTranslation();
   const { hasLargeCells, actions } = useGrid();
-  const name = getDisplayName(seats, position);
-
   return (
     <SeatColumnCell
       $position={position}
-      label={joinLabelParts(getRowName(t, row), describeCell(t, name, cell))}
+      label={joinLabelParts(rowName, describeCell(t, name, cell))}
       onPress={actions && (() => actions.openRow(row, position))}
     >
       {cell.points !== null && (

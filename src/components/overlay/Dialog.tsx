@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import { RADIUS } from '../../theme/layout';
 import { getColor } from '../../theme/theme';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { FocusScrollView } from '../FocusScrollView';
 import { useBottomPadding } from '../Screen';
 import { Heading } from '../Text';
@@ -25,6 +26,7 @@ export function Dialog({ title, children, ...overlayProps }: DialogProps) {
           </FocusScrollView>
         </Card>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Overlay>
   );
 }

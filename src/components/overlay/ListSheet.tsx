@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 
 import { Button } from '../Button';
 import { Column } from '../containers';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Heading, Text } from '../Text';
 import { BottomSheet } from './BottomSheet';
 
@@ -35,6 +36,7 @@ export function ListSheet({ title, subtitle, closeLabel, onClose, children }: Li
         </Content>
       </Scroller>
       <CloseButton label={closeLabel ?? t('common.done')} variant="secondary" onPress={onClose} />
+      <DoubleTapGuard />
     </BottomSheet>
   );
 }

@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStore } from 'zustand/vanilla';
 
+import { AppBarSubtitle } from '../../components/AppBar';
 import { IconButton } from '../../components/Button';
 import { FlexibleButton } from '../../components/ButtonRow';
 import { DeleteGameDialog } from '../../components/DeleteGameDialog';
@@ -15,7 +16,6 @@ import { RoundChart } from '../../components/RoundChart/RoundChart';
 import { ScoreGrid } from '../../components/ScoreGrid/ScoreGrid';
 import { Screen } from '../../components/Screen';
 import { SheetLayout } from '../../components/SheetLayout';
-import { Text } from '../../components/Text';
 import { getGameSetup } from '../../domain/game';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useShareGame } from '../../hooks/useShareGame';
@@ -69,9 +69,9 @@ export function PastGameScreen({ navigation, route }: ScreenProps<'PastGame'>) {
       <SheetLayout
         title={getVariation(game.variationId).name[language]}
         subtitle={
-          <Text variant="secondary" color="onBackgroundMuted">
+          <AppBarSubtitle>
             {joinDetails(formatDate(game.finishedAt), formatTime(game.finishedAt))}
-          </Text>
+          </AppBarSubtitle>
         }
         barActions={
           <>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../components/Text';
+import { AppBarSubtitle } from '../../components/AppBar';
 import { getDealerPosition } from '../../domain/dealer';
 import { getCurrentRow } from '../../domain/progress';
 import { getDisplayName } from '../../domain/seatNames';
@@ -19,13 +19,13 @@ export function SheetSubtitle({ variation }: { variation: Variation }) {
   });
 
   return (
-    <Text variant="secondary" color="onBackgroundMuted">
+    <AppBarSubtitle>
       {deal
         ? joinDetails(
             getRowName(t, deal.row),
             t('sheet.dealer', { name: deal.name, count: variation.dealtCardCount }),
           )
         : t('sheet.allRowsComplete')}
-    </Text>
+    </AppBarSubtitle>
   );
 }

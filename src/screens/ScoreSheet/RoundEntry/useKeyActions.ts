@@ -1,6 +1,6 @@
 import type { GameEdit } from '../../../domain/game';
 import { hasNewZeroBesideWinner } from '../../../domain/roundEntry';
-import { showToast } from '../../../hooks/showToast';
+import { showToast } from '../../../services/showToast';
 import type { HapticKind } from '../../../services/AppServices';
 import { useServices } from '../../../services/ServicesContext';
 import { useSession } from '../../../stores/SessionContext';

@@ -1,8 +1,8 @@
 import Toast from 'react-native-toast-message';
 
-import type { Catalog } from '../i18n/en';
-
-export type ToastName = keyof Catalog['toast'];
+/** Each name is a key in the `toast` section of the catalogs. */
+export type ToastName =
+  'saveFailed' | 'shareFailed' | 'eraseFailed' | 'zeroBesideWinner' | 'pointsLimit';
 
 /** Replaces the visible toast, if any. ToastHost renders it. */
 export function showToast(name: ToastName): void {
