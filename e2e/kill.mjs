@@ -148,6 +148,7 @@ try {
     keyCount += sentKeys.length;
     commitCount += commits.length;
   }
+  assert.ok(commitCount > 0, 'no commit was logged');
   console.log(`${values.rounds} kills, ${keyCount} keys, ${commitCount} logged commits, none lost`);
 } finally {
   await page.context().close();
