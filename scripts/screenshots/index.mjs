@@ -10,14 +10,16 @@ import { emulateFontScale } from '../../e2e/support/fontScale.mjs';
 import { createScenes, runSteps } from './scenes.mjs';
 
 const PORTRAIT_INSETS = { top: 47, bottom: 34 };
+const LANDSCAPE_INSETS = { left: 47, right: 47, bottom: 21 };
 const STATUS_BAR_INSETS = { top: 20 };
 
 const DEVICES = {
   phone: { viewport: VIEWPORTS.phone, insets: PORTRAIT_INSETS },
   narrow: { viewport: VIEWPORTS.narrowPhone, insets: { top: 24, bottom: 16 } },
   small: { viewport: VIEWPORTS.smallPhone, insets: STATUS_BAR_INSETS },
-  landscape: { viewport: VIEWPORTS.landscape, insets: { left: 47, right: 47, bottom: 21 } },
+  landscape: { viewport: VIEWPORTS.landscape, insets: LANDSCAPE_INSETS },
   tablet: { viewport: VIEWPORTS.tablet, insets: { top: 24, bottom: 20 } },
+  largeTextLandscape: { viewport: VIEWPORTS.landscape, insets: LANDSCAPE_INSETS, fontScale: 2 },
   largeText: { viewport: VIEWPORTS.narrowPhone, insets: STATUS_BAR_INSETS, fontScale: 2 },
 };
 

@@ -34,6 +34,7 @@ export function FocusScrollView({ style, contentStyle, children }: FocusScrollVi
       style={style}
       contentContainerStyle={{ flexGrow: 1 }}
       bounces={false}
+      nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
     >

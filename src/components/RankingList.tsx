@@ -7,7 +7,7 @@ import { listRanking, type Placement, type Standing } from '../domain/standings'
 import { formatPoints, joinLabelParts } from '../i18n/format';
 import { describeStanding } from '../i18n/gameText';
 import type { ColorName } from '../theme/colors';
-import { RADIUS } from '../theme/layout';
+import { RADIUS, useWindowLayout } from '../theme/layout';
 import { getColor } from '../theme/theme';
 import { Fill, Row } from './containers';
 import { NumberBadge } from './NumberBadge';
@@ -49,6 +49,7 @@ interface RankingItemProps {
 
 function RankingItem({ seats, standing, hasDivider }: RankingItemProps) {
   const { t } = useTranslation();
+  const { hasLargeText } = useWindowLayout();
   const { position, rank, total, gap, placement } = standing;
   const isLeader = placement === 'leader';
   const textColor = isLeader ? 'onGold' : 'text';
@@ -70,14 +71,16 @@ function RankingItem({ seats, standing, hasDivider }: RankingItemProps) {
       <Fill>
         <SeatName seats={seats} position={position} variant="strong" color={textColor} canWrap />
       </Fill>
-      {!isLeader && (
-        <Text variant="secondary" color="textMuted" isScaleCapped>
-          +{gap}
+      <Totals $isStacked={hasLargeText}>
+        {!isLeader && (
+          <Text variant="secondary" color="textMuted">
+            +{gap}
+          </Text>
+        )}
+        <Text variant="total" color={textColor}>
+          {formatPoints(total)}
         </Text>
-      )}
-      <Text variant="total" color={textColor} isScaleCapped>
-        {formatPoints(total)}
-      </Text>
+      </Totals>
     </Item>
   );
 }
@@ -98,4 +101,10 @@ const Item = styled(Row)<{ $isLeader: boolean; $hasDivider: boolean }>`
   border-top-color: ${({ $isLeader, theme }) =>
     $isLeader ? `${theme.colors.onGold}26` : theme.colors.border};
   background-color: ${({ $isLeader, theme }) => ($isLeader ? theme.colors.gold : 'transparent')};
+`;
+
+const Totals = styled.View<{ $isStacked: boolean }>`
+  flex-direction: ${({ $isStacked }) => ($isStacked ? 'column-reverse' : 'row')};
+  align-items: ${({ $isStacked }) => ($isStacked ? 'flex-end' : 'center')};
+  column-gap: 12px;
 `;

@@ -12,6 +12,7 @@ import { MAX_CONTENT_WIDTH, RADIUS } from '../theme/layout';
 import { Fill } from './containers';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const ERROR_STYLE = { icon: TriangleAlert, fill: 'red', content: 'onRed' } as const;
 const WARNING_STYLE = { icon: Info, fill: 'accentTint', content: 'text' } as const;
@@ -35,6 +36,7 @@ export function ToastHost() {
   return <Toast config={TOAST_CONFIG} type="message" topOffset={top + 8} />;
 }
 
+/** A tap dismisses the toast, which can cover the app bar or Undo. */
 function ToastMessage({ name }: { name: ToastName }) {
   const { t } = useTranslation();
   const { icon, fill, content } = TOAST_STYLES[name];
@@ -42,7 +44,7 @@ function ToastMessage({ name }: { name: ToastName }) {
   useAnnouncement(message);
 
   return (
-    <Container accessible role="alert" $fill={fill}>
+    <Container role="alert" label={message} $fill={fill} onPress={() => Toast.hide()}>
       <Icon icon={icon} color={content} />
       <Fill>
         <Text variant="label" color={content}>
@@ -53,7 +55,7 @@ function ToastMessage({ name }: { name: ToastName }) {
   );
 }
 
-const Container = styled.View<{ $fill: ColorName }>`
+const Container = styled(Touchable)<{ $fill: ColorName }>`
   width: 92%;
   max-width: ${MAX_CONTENT_WIDTH}px;
   flex-direction: row;

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { pressAndroidBack, pressButtons, pressKeys, waitForIdle } from '../actions';
@@ -67,6 +67,15 @@ it('says why a fourth digit is refused', async () => {
   await pressKeys('1250');
 
   expect(screen.getByRole('alert')).toHaveTextContent('A score can be 999 at most.');
+});
+
+it('dismisses a toast on a tap', async () => {
+  await openFirstRound();
+  await pressKeys('1250');
+
+  fireEvent.press(screen.getByRole('alert'));
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 it.each([

@@ -12,7 +12,7 @@ import { Screen, useBottomPadding } from '../../components/Screen';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { createResetAction, type ScreenProps } from '../../navigation/routes';
 import { useActiveGameStore } from '../../stores/appStores';
-import { useWindowLayout } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, useWindowLayout } from '../../theme/layout';
 import { SeatCountStepper } from './SeatCountStepper';
 import { SeatNameFields } from './SeatNameFields';
 import { useNewGameForm } from './useNewGameForm';
@@ -77,6 +77,7 @@ export function NewGameScreen({ navigation, route }: ScreenProps<'NewGame'>) {
   const startButton = (
     <Button
       label={t('newGame.start')}
+      style={isShortLandscape && { minWidth: 140, minHeight: MIN_TOUCH_SIZE, marginRight: 10 }}
       onPress={() => (hasActiveGame ? openConfirmation({ type: 'replaceGame' }) : submitForm())}
     />
   );
