@@ -43,7 +43,7 @@ export function createDateFormatter(
   };
 }
 
-/** Creating an Intl formatter is slow, so a list calls this once and passes the result down. */
+/** Creating an Intl formatter is slow, so a screen calls this once and passes the result down. */
 export function useDateFormatter(): DateFormatter {
   const language = useLanguage();
   const { getLanguageTags, getTimestamp } = useServices();

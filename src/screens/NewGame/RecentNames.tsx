@@ -4,7 +4,6 @@ import { Chip, WrappingRow } from '../../components/containers';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { listDistinctNames } from '../../domain/seatNames';
-import { listDefaultNames } from '../../i18n/gameText';
 import type { RecentSetups } from './useRecentSetups';
 
 const MAX_CHIP_COUNT = 10;
@@ -12,16 +11,16 @@ const CHIP_HIT_SLOP = { top: 10, bottom: 10, left: 4, right: 4 };
 
 interface RecentNamesProps {
   recentSetups: RecentSetups;
-  seatedNames: readonly string[];
+  excludedNames: readonly string[];
   /** Undefined while no seat can take a name, which disables the chips. */
   onSelect?(name: string): void;
 }
 
-export function RecentNames({ recentSetups, seatedNames, onSelect }: RecentNamesProps) {
+export function RecentNames({ recentSetups, excludedNames, onSelect }: RecentNamesProps) {
   const { t } = useTranslation();
   const names = listDistinctNames(
     recentSetups.setups.flatMap((setup) => setup.names),
-    [...seatedNames, ...listDefaultNames(t)],
+    excludedNames,
   ).slice(0, MAX_CHIP_COUNT);
 
   if (recentSetups.hasFailed) {

@@ -58,7 +58,7 @@ export function SeatNameFields({ form, recentSetups }: SeatNameFieldsProps) {
       ))}
       <RecentNames
         recentSetups={recentSetups}
-        seatedNames={form.setup.names}
+        excludedNames={[...form.setup.names, ...form.defaultNames]}
         onSelect={targetPosition === null ? undefined : (name) => fillSeat(targetPosition, name)}
       />
     </Column>

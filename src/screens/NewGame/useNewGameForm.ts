@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createRange, replaceItem } from '../../domain/arrays';
@@ -24,6 +24,7 @@ export function useNewGameForm(initialSetup?: GameSetup, lastVariationId?: Varia
     ),
   );
   const [allTexts, setAllTexts] = useState(initialTexts);
+  const defaultNames = useMemo(() => listDefaultNames(t), [t]);
 
   const texts = allTexts.slice(0, seatCount);
   const setup: GameSetup = {
@@ -32,7 +33,6 @@ export function useNewGameForm(initialSetup?: GameSetup, lastVariationId?: Varia
   };
 
   function findDefaultPosition(): number | null {
-    const defaultNames = listDefaultNames(t);
     const position = setup.names.findIndex((name) => defaultNames.includes(name));
     return position === -1 ? null : position;
   }
@@ -42,6 +42,8 @@ export function useNewGameForm(initialSetup?: GameSetup, lastVariationId?: Varia
     setup,
     /** The field contents, one per seat. */
     texts,
+    /** Every seat's default name, in every language. */
+    defaultNames,
     hasEditedNames: setup.names.some((name, position) => name !== initialTexts[position]),
     setVariationId,
     setSeatCount,

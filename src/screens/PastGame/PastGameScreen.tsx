@@ -32,10 +32,11 @@ export function PastGameScreen({ navigation, route }: ScreenProps<'PastGame'>) {
   const { game } = route.params;
   const { t } = useTranslation();
   const language = useLanguage();
-  const { formatDate, formatTime } = useDateFormatter();
+  const dateFormatter = useDateFormatter();
+  const { formatDate, formatTime } = dateFormatter;
   const runCommand = useCommandRunner();
   const deleteGame = usePastGamesStore((state) => state.deleteGame);
-  const shareGame = useShareGame(game);
+  const shareGame = useShareGame(game, dateFormatter);
   const gameStore = useMemo(() => createStore(() => ({ game })), [game]);
   const [overlayType, setOverlayType] = useState<'results' | 'delete' | null>(null);
 

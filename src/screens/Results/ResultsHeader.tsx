@@ -5,17 +5,21 @@ import { Column } from '../../components/containers';
 import { Icon } from '../../components/Icon';
 import { Heading, Text } from '../../components/Text';
 import type { FinishedGame } from '../../domain/game';
-import { useDateFormatter } from '../../i18n/dateFormatter';
+import type { DateFormatter } from '../../i18n/dateFormatter';
 import { useLanguage } from '../../i18n/i18n';
 import { getResultsDetails, getResultsHeadline } from '../../i18n/resultsText';
 import { useWindowLayout } from '../../theme/layout';
 
 const MAX_DISPLAY_HEADLINE_LENGTH = 36;
 
-export function ResultsHeader({ game }: { game: FinishedGame }) {
+interface ResultsHeaderProps {
+  game: FinishedGame;
+  dateFormatter: DateFormatter;
+}
+
+export function ResultsHeader({ game, dateFormatter }: ResultsHeaderProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const dateFormatter = useDateFormatter();
   const { isShortLandscape, hasLargeText } = useWindowLayout();
   const headline = getResultsHeadline(t, game, language);
   const isCompact = hasLargeText || headline.length > MAX_DISPLAY_HEADLINE_LENGTH;

@@ -15,6 +15,7 @@ import { getGameSetup } from '../../domain/game';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 import { useShareGame } from '../../hooks/useShareGame';
+import { useDateFormatter } from '../../i18n/dateFormatter';
 import { createResetAction, type ScreenProps } from '../../navigation/routes';
 import { useActiveGameStore } from '../../stores/appStores';
 import { MIN_TOUCH_SIZE, useWindowLayout } from '../../theme/layout';
@@ -30,7 +31,8 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
   const paddingBottom = useBottomPadding(12);
   const runCommand = useCommandRunner();
   const reopenGame = useActiveGameStore((state) => state.reopenGame);
-  const shareGame = useShareGame(game);
+  const dateFormatter = useDateFormatter();
+  const shareGame = useShareGame(game, dateFormatter);
   const progress = useEntranceProgress(ENTRANCE_DURATION_MS);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -79,7 +81,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
       <Fill>
         <ScrollContent contentContainerStyle={{ paddingBottom: 8 }}>
           <Animated.View style={[{ gap: 10 }, entranceStyle]}>
-            <ResultsHeader game={game} />
+            <ResultsHeader game={game} dateFormatter={dateFormatter} />
             <RankingList game={game} />
             <RoundChart game={game} />
           </Animated.View>
