@@ -4,7 +4,7 @@ import { useTheme } from 'styled-components/native';
 
 import type { ColorName } from '../theme/colors';
 import { useWindowLayout } from '../theme/layout';
-import { MAX_KEY_FONT_SCALE } from '../theme/typography';
+import { capFontScale } from '../theme/typography';
 import { Text } from './Text';
 
 const BASE_SIZE = 24;
@@ -23,7 +23,7 @@ export const NumberBadge = memo(function NumberBadge({
 }: NumberBadgeProps) {
   const { colors } = useTheme();
   // The system scales lineHeight by the same factor.
-  const size = BASE_SIZE * Math.min(useWindowLayout().fontScale, MAX_KEY_FONT_SCALE);
+  const size = BASE_SIZE * capFontScale(useWindowLayout().fontScale);
   return (
     <Text
       variant="name"

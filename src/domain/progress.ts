@@ -9,7 +9,7 @@ export function getRowStatus(cells: readonly Cell[]): RowStatus {
   return isFilled && cells.some((cell) => cell.isWinner) ? 'complete' : 'incomplete';
 }
 
-function isRowComplete(game: Game, row: number): boolean {
+export function isRowComplete(game: Game, row: number): boolean {
   return getRowStatus(getRowCells(game, row)) === 'complete';
 }
 

@@ -12,6 +12,11 @@ export const MAX_FONT_SCALE = 2;
 /** For keys and grid digits, whose containers cannot grow as far as other text. */
 export const MAX_KEY_FONT_SCALE = 1.3;
 
+/** Returns the scale that the system applies to a text with `isScaleCapped`. */
+export function capFontScale(fontScale: number): number {
+  return Math.min(fontScale, MAX_KEY_FONT_SCALE);
+}
+
 function createTextStyle(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
   return { fontFamily, fontSize, lineHeight };
 }

@@ -5,7 +5,7 @@ import { getItem } from '../../domain/arrays';
 import { BONUS_POINTS, BONUS_ROW, type Game } from '../../domain/game';
 import { formatPoints } from '../../i18n/format';
 import { useWindowLayout } from '../../theme/layout';
-import { MAX_KEY_FONT_SCALE } from '../../theme/typography';
+import { capFontScale } from '../../theme/typography';
 import { SeatName } from '../SeatName';
 import { Text } from '../Text';
 import { getChartLayout, type ChartSeries } from './chartLayout';
@@ -17,7 +17,7 @@ type ChartSize = ReturnType<typeof useChartSize>;
 
 /** Divides `width` between the axis, the plot and the names. The height fits one label per seat. */
 export function useChartSize(seatCount: number, width: number) {
-  const textScale = Math.min(useWindowLayout().fontScale, MAX_KEY_FONT_SCALE);
+  const textScale = capFontScale(useWindowLayout().fontScale);
   const labelHeight = 17 * textScale;
   const plotHeight = Math.max(120, (seatCount + 2) * labelHeight);
   const axisWidth = 36 * textScale;

@@ -1,4 +1,4 @@
-import { MAX_KEY_FONT_SCALE } from '../../theme/typography';
+import { capFontScale } from '../../theme/typography';
 
 export interface GridLayout {
   labelWidth: number;
@@ -31,7 +31,7 @@ export function getGridLayout({
   fontScale,
 }: GridConstraints): GridLayout {
   const textScale = Math.max(fontScale, 1);
-  const digitScale = Math.min(textScale, MAX_KEY_FONT_SCALE);
+  const digitScale = capFontScale(textScale);
   const labelWidth = Math.round(
     getBaseLabelWidth(availableWidth) * (1 + (textScale - 1) * LABEL_GROWTH_RATE),
   );
@@ -78,6 +78,6 @@ export function getNameFontSize(
 ): number {
   const longestWordLength = Math.max(...name.split(' ').map((word) => word.length));
   const fittingFontSize = width / (longestWordLength * MEAN_LETTER_WIDTH * fontScale);
-  const minFontSize = MIN_NAME_FONT_SIZE / Math.min(fontScale, MAX_KEY_FONT_SCALE);
+  const minFontSize = MIN_NAME_FONT_SIZE / capFontScale(fontScale);
   return Math.floor(Math.min(Math.max(fittingFontSize, minFontSize), maxFontSize));
 }

@@ -11,15 +11,14 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { CardRank } from '../../../domain/cards';
-import { getRowCells } from '../../../domain/game';
-import { getRowStatus } from '../../../domain/progress';
+import { isRowComplete } from '../../../domain/progress';
 import { toggleKeypadMode } from '../../../domain/roundEntry';
 import { getDisplayName } from '../../../domain/seatNames';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getCardName } from '../../../i18n/gameText';
 import { useGame } from '../../../stores/GameContext';
 import { MIN_TOUCH_SIZE, useWindowLayout } from '../../../theme/layout';
-import { MAX_KEY_FONT_SCALE } from '../../../theme/typography';
+import { capFontScale } from '../../../theme/typography';
 import { useKeyActions } from './useKeyActions';
 
 const COUNTED_CARDS_LINE_HEIGHT = 19;
@@ -44,7 +43,7 @@ export function EntryPrompt({ row, isCountingCards }: EntryPromptProps) {
 
 function RowCompleteNotice({ row }: { row: number }) {
   const { t } = useTranslation();
-  const isComplete = useGame((game) => getRowStatus(getRowCells(game, row)) === 'complete');
+  const isComplete = useGame((game) => isRowComplete(game, row));
   useAnnouncement(isComplete ? t('entry.rowComplete') : null);
   if (!isComplete) return null;
   return (
@@ -76,8 +75,7 @@ function FocusDescription() {
 function CountedCards({ name, countedCards }: { name: string; countedCards: readonly CardRank[] }) {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const lineHeight =
-    COUNTED_CARDS_LINE_HEIGHT * Math.min(useWindowLayout().fontScale, MAX_KEY_FONT_SCALE);
+  const lineHeight = COUNTED_CARDS_LINE_HEIGHT * capFontScale(useWindowLayout().fontScale);
   const text = `${name}: ${countedCards.map((rank) => getCardName(t, rank)).join(' + ')}`;
   useAnnouncement(text);
 
